@@ -1,0 +1,14 @@
+/** Lower case, with no accents and single spaces between letters and digits: the form in which words are compared. */
+export const fold = text =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+
+/** Folded, without spaces, so that "Súper Chola" meets "superchola". */
+export const squash = text => fold(text).replace(/ /g, '');
+
+/** Counts as people do: an emoji is one character, not two. */
+export const characterCount = text => Array.from(text).length;

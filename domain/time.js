@@ -1,0 +1,25 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// America/Guayaquil is five hours behind UTC all year.
+const ECUADOR_OFFSET = -5 * HOUR;
+
+/** An instant in milliseconds as ISO 8601; null stays null. */
+export const toIso = ms => (ms === null ? null : new Date(ms).toISOString());
+
+/** The calendar day in mainland Ecuador at an instant, as YYYY-MM-DD. */
+export const ecuadorDate = ms => toIso(ms + ECUADOR_OFFSET).slice(0, 10);
+
+/** The next midnight in mainland Ecuador, when daily quotas start again. */
+export const endOfEcuadorDay = ms =>
+  (Math.floor((ms + ECUADOR_OFFSET) / DAY) + 1) * DAY - ECUADOR_OFFSET;
+
+/** Days until an instant, counting a started day as one; 0 once it has passed. */
+export const daysLeft = (until, now) =>
+  Math.max(0, Math.ceil((until - now) / DAY));
+
+export const isCalendarDate = text =>
+  /^\d{4}-\d{2}-\d{2}$/.test(text) &&
+  !Number.isNaN(Date.parse(text)) &&
+  toIso(Date.parse(text)).startsWith(text);

@@ -1,0 +1,38 @@
+import { DAY } from './time.js';
+
+export const TRUST = {
+  start: 10,
+  perDeal: 8,
+  perPeriod: 1,
+  maxActivity: 20,
+  perLikedPost: 2,
+  maxLikedPosts: 10,
+  perUpheldReport: -15,
+  max: 100,
+  periodMs: 30 * DAY,
+};
+
+/** A period earns its point when it ends, so the latest active one counts only from `activeUntil`. */
+export const finishedPeriods = ({ activePeriods, activeUntil }, now) =>
+  activePeriods - (now < activeUntil ? 1 : 0);
+
+/** The points of each of the score's five terms. */
+export const trustTerms = (facts, now) => ({
+  start: TRUST.start,
+  deals: TRUST.perDeal * facts.countedDeals,
+  activity: Math.min(
+    TRUST.maxActivity,
+    TRUST.perPeriod * finishedPeriods(facts, now),
+  ),
+  posts: Math.min(TRUST.maxLikedPosts, TRUST.perLikedPost * facts.likedPosts),
+  reports: TRUST.perUpheldReport * facts.upheldReports || 0,
+});
+
+/** The sum is held between 0 and 100 once, at the end. */
+export const trustScore = (facts, now) => {
+  const { start, deals, activity, posts, reports } = trustTerms(facts, now);
+  return Math.max(
+    0,
+    Math.min(TRUST.max, start + deals + activity + posts + reports),
+  );
+};

@@ -1,0 +1,42 @@
+import path from 'node:path';
+
+const oneOf = (name, value, allowed) => {
+  if (allowed.includes(value)) return value;
+  throw new Error(`${name} must be ${allowed.join(' or ')}, not "${value}"`);
+};
+
+const readPort = text => {
+  if (/^\d{1,5}$/.test(text) && Number(text) <= 65535) return Number(text);
+  throw new Error(`PORT must be a number from 0 to 65535, not "${text}"`);
+};
+
+// Trusting every hop would let a client choose its own address, so "on" means one proxy.
+const readTrustProxy = text => {
+  if (['off', 'false', '0'].includes(text)) return false;
+  const hops = ['on', 'true'].includes(text) ? 1 : Number(text);
+  return Number.isInteger(hops) ? (_address, hop) => hop < hops : text;
+};
+
+export const readConfig = (env = process.env) => {
+  const dataDir = path.resolve(env.DATA_DIR || 'data');
+  const defaultSync = env.NODE_ENV === 'production' ? 'daily' : 'off';
+  return {
+    port: readPort(env.PORT || '3000'),
+    host: env.HOST || '127.0.0.1',
+    dataDir,
+    databaseFile: path.join(dataDir, 'feria.sqlite'),
+    databaseUrl: env.DATABASE_URL || null,
+    mediaDir: path.resolve(env.MEDIA_DIR || path.join(dataDir, 'media')),
+    priceSync: oneOf('PRICE_SYNC', env.PRICE_SYNC || defaultSync, [
+      'off',
+      'daily',
+    ]),
+    trustProxy: readTrustProxy(env.TRUST_PROXY || 'off'),
+    logLevel: oneOf('LOG_LEVEL', env.LOG_LEVEL || 'warn', [
+      'silent',
+      'error',
+      'warn',
+      'info',
+    ]),
+  };
+};

@@ -1,0 +1,45 @@
+import { invalid } from '../errors.js';
+
+// PostgreSQL cannot store NUL, and neither engine can store half of a surrogate pair.
+const isStorable = value => {
+  if (typeof value === 'string')
+    return value.isWellFormed() && !value.includes('\0');
+  return (
+    value === null ||
+    typeof value !== 'object' ||
+    Object.values(value).every(isStorable)
+  );
+};
+
+const refuseUnstorable = (input = {}) => {
+  for (const field in input) {
+    if (!isStorable(input[field])) throw invalid({ [field]: 'invalid' });
+  }
+};
+
+/** What holds for the input of every route, whatever its schema says. */
+export const checkRequestInput = app => {
+  // Many clients name JSON as the type of a POST that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  app.addHook('preValidation', (request, _reply, done) => {
+    if (request.routeOptions.schema?.body) request.body ??= {};
+    done();
+  });
+
+  // After validation, which has dropped unknown keys and so bounded the depth.
+  app.addHook('preHandler', (request, _reply, done) => {
+    refuseUnstorable(request.params);
+    const { schema } = request.routeOptions;
+    if (schema?.querystring) refuseUnstorable(request.query);
+    if (schema?.body) refuseUnstorable(request.body);
+    done();
+  });
+};

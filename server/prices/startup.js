@@ -1,0 +1,2 @@
+export const loadStarterPrices = async () => {};
+export const describePriceAge = async () => '';

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+const FOLDER = new URL('../../../shared/', import.meta.url);
+
+/** The publishers' full files may not be redistributed, so they lie beside the project, in `../shared`. */
+export const sharedFile = name => fileURLToPath(new URL(name, FOLDER));
+
+/** Options for a test that reads them. */
+export const needsSharedFiles = {
+  skip: !existsSync(FOLDER) && '../shared is absent',
+};
