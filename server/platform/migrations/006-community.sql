@@ -11,6 +11,10 @@ CREATE TABLE posts (
   created_at BIGINT NOT NULL
 );
 CREATE INDEX posts_by_author ON posts (author_id, id);
+CREATE INDEX posts_by_crop ON posts (crop_id, id) WHERE crop_id IS NOT NULL;
+CREATE INDEX news ON posts (id) WHERE is_news = 1 AND status = 'visible';
+CREATE INDEX news_by_author ON posts (author_id, id) WHERE is_news = 1 AND status = 'visible';
+CREATE INDEX news_by_crop ON posts (crop_id, id) WHERE is_news = 1 AND status = 'visible';
 
 CREATE TABLE comments (
   id {{id}},
@@ -36,4 +40,4 @@ CREATE TABLE follows (
   followee_id BIGINT NOT NULL REFERENCES users ON DELETE CASCADE,
   PRIMARY KEY (follower_id, followee_id)
 ) {{keyOnly}};
-CREATE INDEX follows_by_followee ON follows (followee_id);
+CREATE INDEX follows_by_followee ON follows (followee_id, follower_id);

@@ -1,0 +1,1 @@
+export { countFollows as followSummary } from './followQueries.js';
