@@ -12,6 +12,14 @@ export const TRUST = {
   periodMs: 30 * DAY,
 };
 
+/** Liked posts beyond this many add nothing, so they are not counted. */
+export const LIKED_POSTS_COUNTED = TRUST.maxLikedPosts / TRUST.perLikedPost;
+
+/** The end of the 30-day period since sign-up that holds `now`. */
+export const periodEnd = (joinedAt, now) =>
+  joinedAt +
+  (Math.floor((now - joinedAt) / TRUST.periodMs) + 1) * TRUST.periodMs;
+
 /** A period earns its point when it ends, so the latest active one counts only from `activeUntil`. */
 export const finishedPeriods = ({ activePeriods, activeUntil }, now) =>
   activePeriods - (now < activeUntil ? 1 : 0);
@@ -28,11 +36,9 @@ export const trustTerms = (facts, now) => ({
   reports: TRUST.perUpheldReport * facts.upheldReports || 0,
 });
 
+export const sumOfTerms = ({ start, deals, activity, posts, reports }) =>
+  start + deals + activity + posts + reports;
+
 /** The sum is held between 0 and 100 once, at the end. */
-export const trustScore = (facts, now) => {
-  const { start, deals, activity, posts, reports } = trustTerms(facts, now);
-  return Math.max(
-    0,
-    Math.min(TRUST.max, start + deals + activity + posts + reports),
-  );
-};
+export const trustScore = (facts, now) =>
+  Math.max(0, Math.min(TRUST.max, sumOfTerms(trustTerms(facts, now))));
