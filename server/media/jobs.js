@@ -1,1 +1,3 @@
-export const mediaJobs = [];
+import { sweepPhotos } from './sweep.js';
+
+export const mediaJobs = [sweepPhotos];
