@@ -1,1 +1,35 @@
-export const authenticate = async () => null;
+import { randomBytes } from 'node:crypto';
+import { digest } from './digest.js';
+import {
+  deleteSession,
+  deleteSessionsExcept,
+  insertSession,
+  userOfSession,
+} from './queries.js';
+
+const TOKEN_BYTES = 32;
+
+/** Returns the new session's token, which is stored nowhere but on the device. */
+export const openSession = async (tx, { userId, now }) => {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await insertSession(tx, { tokenHash: digest(token), userId, createdAt: now });
+  return token;
+};
+
+/** The user whose token this is, or null. */
+export const authenticate = async (context, token) => {
+  const user = await userOfSession(context.db, digest(token));
+  return user ?? null;
+};
+
+export const closeSession = ({ db }, { userId, token }) =>
+  db.transaction(async tx => {
+    await deleteSession(tx, digest(token));
+    await tx.signal('sessions_revoked', { userId });
+  });
+
+/** Signs out every device but the one that holds `keptToken`. */
+export const revokeSessions = async (tx, { userId, keptToken = '' }) => {
+  await deleteSessionsExcept(tx, userId, digest(keptToken));
+  await tx.signal('sessions_revoked', { userId });
+};

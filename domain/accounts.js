@@ -1,0 +1,76 @@
+import { characterCount } from './text.js';
+import { DAY } from './time.js';
+
+export const ROLES = ['producer', 'buyer', 'worker'];
+export const LANGUAGES = ['es', 'en'];
+export const THEMES = ['system', 'light', 'dark'];
+
+export const ACCOUNT = {
+  minUsername: 3,
+  maxUsername: 20,
+  minPassword: 8,
+  maxPassword: 200,
+  maxEmail: 254,
+  maxDisplayName: 50,
+  renameDays: 30,
+  purgeDays: 14,
+  passwordAttempts: 10,
+  attemptMinutes: 15,
+  signUpsPerHour: 100,
+};
+
+const EMAIL = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+
+/** How a username or an email is stored and compared. Phone keyboards add capitals and spaces by themselves. */
+export const canonical = text => text.trim().toLowerCase();
+
+const usernameError = typed => {
+  const username = canonical(typed);
+  if (!username) return 'required';
+  if (!/^[a-z0-9_]+$/.test(username)) return 'username_characters';
+  const { length } = username;
+  if (length < ACCOUNT.minUsername || length > ACCOUNT.maxUsername)
+    return 'username_length';
+};
+
+const emailError = typed => {
+  const email = canonical(typed);
+  if (!email) return 'required';
+  if (email.length > ACCOUNT.maxEmail || !EMAIL.test(email))
+    return 'email_invalid';
+};
+
+const missing = text => (text ? undefined : 'required');
+
+const newPasswordError = password => {
+  const length = characterCount(password);
+  if (length < ACCOUNT.minPassword) return 'password_short';
+  if (length > ACCOUNT.maxPassword) return 'password_long';
+};
+
+/** Makes a validator, `values => ({ field: code })`, that judges the fields that are present. */
+const validator = rules => values =>
+  Object.fromEntries(
+    Object.entries(rules)
+      .filter(([field]) => values[field] !== undefined)
+      .map(([field, rule]) => [field, rule(values[field])])
+      .filter(([, code]) => code),
+  );
+
+export const validateRegistration = validator({
+  username: usernameError,
+  email: emailError,
+  password: newPasswordError,
+});
+
+export const validateSignIn = validator({
+  email: emailError,
+  password: missing,
+});
+
+/** When the username may change again, or null if it may now. The first change is free. */
+export const nextRenameAt = (usernameChangedAt, now) => {
+  if (usernameChangedAt === null) return null;
+  const allowedAt = usernameChangedAt + ACCOUNT.renameDays * DAY;
+  return now < allowedAt ? allowedAt : null;
+};
