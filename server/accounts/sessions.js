@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { recordActivity } from '../deals/trust.js';
 import { digest } from './digest.js';
 import {
   deleteSession,
@@ -16,10 +17,12 @@ export const openSession = async (tx, { userId, now }) => {
   return token;
 };
 
-/** The user whose token this is, or null. */
+/** The user whose token this is, or null. The call counts as that user's activity. */
 export const authenticate = async (context, token) => {
   const user = await userOfSession(context.db, digest(token));
-  return user ?? null;
+  if (!user) return null;
+  await recordActivity(context, user);
+  return user;
 };
 
 export const closeSession = ({ db }, { userId, token }) =>
