@@ -1,0 +1,92 @@
+import { fold } from './text.js';
+
+const NO_MATCH = Infinity;
+const MIN_FRAGMENT = 3;
+
+// Letters that sound alike in Ecuador's Spanish, and so are often swapped: "sebolla", "arros", "avas".
+const bySound = squashed =>
+  squashed
+    .replace(/c(?=[ei])|z/g, 's')
+    .replace(/qu|k/g, 'c')
+    .replace(/v/g, 'b')
+    .replace(/ll|y/g, 'i')
+    .replace(/h/g, '');
+
+const readText = text => {
+  const words = fold(text).split(' ');
+  const squashed = words.join('');
+  return { words, squashed, sound: bySound(squashed) };
+};
+
+const isWordOrPlural = (typed, word) =>
+  typed === word || typed === `${word}s` || typed === `${word}es`;
+
+const startsWord = (typed, word) =>
+  word.startsWith(typed) || isWordOrPlural(typed, word);
+
+const hasEvery = (query, words, matches) =>
+  query.words.every(typed => words.some(word => matches(typed, word)));
+
+// From the closest match to the loosest. Whole words come before beginnings, which puts papa before papaya.
+const MATCHES = [
+  (query, name) =>
+    query.squashed === name.squashed ||
+    query.words.every((typed, i) =>
+      isWordOrPlural(typed, name.words[i] ?? '?'),
+    ),
+  (query, name) => hasEvery(query, name.words, isWordOrPlural),
+  (query, name) => name.squashed.startsWith(query.squashed),
+  (query, name) => hasEvery(query, name.words, startsWord),
+  (query, name) =>
+    query.squashed.length >= MIN_FRAGMENT &&
+    name.squashed.includes(query.squashed),
+];
+
+const SOUNDS_ALIKE = [
+  (query, name) =>
+    query.sound.length >= MIN_FRAGMENT && name.sound.includes(query.sound),
+];
+
+/** Lower is closer. Of two equal matches, the one on the name that the reader sees wins. */
+const distance = (query, names, matches) =>
+  Math.min(
+    ...names.map((name, position) => {
+      const tier = matches.findIndex(match => match(query, name));
+      return tier < 0 ? NO_MATCH : tier + (position > 0 ? 0.5 : 0);
+    }),
+  );
+
+export const cropName = (crop, language) =>
+  language === 'en' ? crop.nameEn : crop.nameEs;
+
+/**
+ * Returns a function that finds crops by any name in either language, whatever the accents, case and spacing. Names
+ * are read once here, so that a keystroke only compares. Equal matches keep the order of `crops`.
+ */
+export const createCropSearch = (crops, language) => {
+  const entries = crops.map(crop => ({
+    crop,
+    names: [
+      ...new Set([
+        cropName(crop, language),
+        crop.nameEs,
+        crop.nameEn,
+        ...crop.aliases,
+      ]),
+    ].map(readText),
+  }));
+
+  const find = (query, matches) =>
+    entries
+      .map(({ crop, names }) => ({ crop, at: distance(query, names, matches) }))
+      .filter(({ at }) => at !== NO_MATCH)
+      .sort((a, b) => a.at - b.at)
+      .map(({ crop }) => crop);
+
+  return text => {
+    const query = readText(text);
+    if (query.squashed === '') return crops;
+    const found = find(query, MATCHES);
+    return found.length > 0 ? found : find(query, SOUNDS_ALIKE);
+  };
+};
