@@ -1,0 +1,62 @@
+// Spaces, dashes and brackets, and the invisible marks that come along when a number is copied from a chat.
+const SPACER = '[\\s.()\\-\\u200b-\\u2015\\u202a-\\u202e\\u2060-\\u2069]';
+const SPACERS = new RegExp(SPACER, 'g');
+
+const refuse = error => ({ error });
+
+/**
+ * Reads a number as people type or paste it: `{ phone: '+593991234567', isMobile }` or `{ error }`.
+ * One in the full form that is no mobile is accepted, and the form asks the user to check it.
+ */
+export const parsePhone = typed => {
+  const compact = (typed ?? '').replace(SPACERS, '');
+  if (compact === '') return refuse('required');
+  const number = compact.replace(/^[^\d+]+/, '').replace(/^00/, '+');
+  if (!/^\+?\d+$/.test(number)) return refuse('phone_not_mobile');
+  if (/^\+(?!593)\d{3}/.test(number)) return refuse('phone_foreign');
+
+  const national = number.replace(/^(\+593|593(?=\d{8})|\+)?0?/, '');
+  const isMobile = /^9\d{8}$/.test(national);
+  if (isMobile || /^\+593[1-9]\d{8}$/.test(number))
+    return { phone: `+593${national}`, isMobile };
+  if (/^[2-7]\d{7}$/.test(national)) return refuse('phone_landline');
+  const isShort = national.length < 9 && !national.startsWith('0');
+  return refuse(isShort ? 'phone_too_short' : 'phone_not_mobile');
+};
+
+/** A stored number as Ecuadorians write it, 099 123 4567. `parsePhone` reads it back unchanged. */
+export const formatPhone = phone =>
+  phone.replace(
+    /^\+593(\d\d)(\d{3})(\d{4})$/,
+    phone.startsWith('+5939') ? '0$1 $2 $3' : '+593 $1 $2 $3',
+  );
+
+const PHONE_MASK = '••••••••••';
+
+const GAP = `${SPACER}{0,3}`;
+const digits = count => `(?:${GAP}\\d){${count}}`;
+
+const DATE = '(?:[0-2]?\\d|3[01])[-. ](?:0?[1-9]|1[0-2])[-. ]20[2-9]\\d';
+const GROUPED_PRICE = '\\$ ?[1-9]\\d{0,2}(?:[., ]\\d{3})+';
+
+const PHONE_FORMS = [
+  `\\(?(?:\\+|00)?${GAP}593(?:${GAP}0)?${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
+  `(?:\\+ ?|00)[1-9]${digits('8,13')}`,
+  `\\(?0${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
+  // Without its leading 0 a mobile is told from a row of prices only by its grouping.
+  `9\\d(?:\\d${GAP}\\d{3}${GAP}|${GAP}\\d{3}${GAP}\\d)\\d{3}`,
+  '0\\d{8,}|\\d{10,}',
+];
+
+// Dates and prices are matched first, and put back, so that no phone is seen in them.
+const PHONE_LIKE = new RegExp(
+  `(?<!\\d)(?:(${DATE}|${GROUPED_PRICE})|(?=\\S)(?:${PHONE_FORMS.join('|')}))(?!\\d)`,
+  'g',
+);
+const HAS_EIGHT_DIGITS = /^(?:\D*\d){8}/;
+
+/** Hides whatever looks like a phone number. Prices, quantities and dates stay. */
+export const maskPhones = text =>
+  HAS_EIGHT_DIGITS.test(text)
+    ? text.replace(PHONE_LIKE, (_match, kept) => kept ?? PHONE_MASK)
+    : text;
