@@ -9,10 +9,6 @@ export const countFollows = (db, { userId, viewerId }) =>
       (SELECT COUNT(*) FROM follows WHERE follower_id = ${userId} AND followee_id NOT IN (${LEAVING})) AS following_count,
       EXISTS (SELECT 1 FROM follows WHERE follower_id = ${viewerId} AND followee_id = ${userId}) AS is_followed`);
 
-export const findFollowable = (db, username) =>
-  db.get(sql`
-    SELECT id FROM users WHERE username = ${username.toLowerCase()} AND deletion_requested_at IS NULL`);
-
 export const insertFollow = (tx, { followerId, followeeId }) =>
   tx.run(sql`
     INSERT INTO follows (follower_id, followee_id) VALUES (${followerId}, ${followeeId}) ON CONFLICT DO NOTHING`);
