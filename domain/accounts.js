@@ -1,3 +1,5 @@
+import { parsePhone } from './phones.js';
+import { provinceByCode } from './places.js';
 import { characterCount } from './text.js';
 import { DAY } from './time.js';
 
@@ -48,6 +50,15 @@ const newPasswordError = password => {
   if (length > ACCOUNT.maxPassword) return 'password_long';
 };
 
+/** A name as it is stored: on one line, with single spaces. */
+export const tidyName = typed => typed.trim().replace(/\s+/g, ' ');
+
+const displayNameError = typed => {
+  const name = tidyName(typed);
+  if (characterCount(name) > ACCOUNT.maxDisplayName) return 'display_name_long';
+  return missing(name);
+};
+
 /** Makes a validator, `values => ({ field: code })`, that judges the fields that are present. */
 const validator = rules => values =>
   Object.fromEntries(
@@ -67,6 +78,20 @@ export const validateSignIn = validator({
   email: emailError,
   password: missing,
 });
+
+export const validateProfile = validator({
+  username: usernameError,
+  displayName: displayNameError,
+  province: code => code && !provinceByCode(code) && 'province_unknown',
+  phone: typed => typed?.trim() && parsePhone(typed).error,
+});
+
+export const validatePasswordChange = validator({
+  currentPassword: missing,
+  newPassword: newPasswordError,
+});
+
+export const validateDeletion = validator({ password: missing });
 
 /** When the username may change again, or null if it may now. The first change is free. */
 export const nextRenameAt = (usernameChangedAt, now) => {

@@ -1,8 +1,10 @@
 import { ACCOUNT } from '@feria/domain/accounts';
 import { HOUR, MINUTE } from '@feria/domain/time';
+import { found, invalid } from '../platform/errors.js';
 import { resetCounter, spend } from '../platform/limits.js';
 import { digest } from './digest.js';
 import { passwordMatches } from './passwords.js';
+import { accountById } from './queries.js';
 
 export const spendSignUp = ({ db, clock }, address) => {
   const now = clock.now();
@@ -40,4 +42,14 @@ export const attemptPassword = async (
   const matches = await passwordMatches(account?.passwordHash, password);
   if (matches) await db.transaction(tx => resetCounter(tx, key));
   return matches;
+};
+
+/** Before a grave change. A wrong password is an error of `field`, since a 401 would sign the user out. */
+export const confirmPassword = async (
+  context,
+  { userId, field, ...attempt },
+) => {
+  const account = found(await accountById(context.db, userId));
+  if (!(await attemptPassword(context, { ...attempt, account })))
+    throw invalid({ [field]: 'wrong_password' });
 };

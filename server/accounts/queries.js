@@ -42,3 +42,8 @@ export const deleteSessionsExcept = (tx, userId, tokenHash) =>
   tx.run(
     sql`DELETE FROM sessions WHERE user_id = ${userId} AND token_hash <> ${tokenHash}`,
   );
+
+export const deletePasswordAttempts = (tx, userId) =>
+  tx.run(
+    sql`DELETE FROM counters WHERE user_id = ${userId} AND key LIKE 'password:%'`,
+  );

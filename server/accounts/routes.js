@@ -1,53 +1,21 @@
-import { noContent } from '../platform/http/schemas.js';
-import { presentAccount } from './present.js';
-import { accountById } from './queries.js';
-import {
-  accountSchema,
-  registrationBody,
-  sessionSchema,
-  signInBody,
-} from './schemas.js';
-import { closeSession } from './sessions.js';
-import { register, signIn } from './signIn.js';
+import { object, string } from '../platform/http/schemas.js';
+import { myAccountRoutes } from './myAccountRoutes.js';
+import { readProfile } from './profile.js';
+import { profileSchema } from './schemas.js';
+import { sessionRoutes } from './sessionRoutes.js';
 
 export const accountRoutes = async (app, { context }) => {
-  app.post('/auth/register', {
+  app.register(sessionRoutes, { context });
+  app.register(myAccountRoutes, { context });
+
+  app.get('/users/:username', {
     config: { access: 'guest' },
     schema: {
-      summary: 'Create an account and sign in',
-      body: registrationBody,
-      response: { 201: sessionSchema },
+      summary: 'A public profile, with the working of its trust score',
+      params: object({ username: string }, ['username']),
+      response: { 200: profileSchema },
     },
-    handler: async ({ body, ip }, reply) =>
-      reply.code(201).send(await register(context, { ...body, address: ip })),
-  });
-
-  app.post('/auth/login', {
-    config: { access: 'guest' },
-    schema: {
-      summary: 'Sign in',
-      body: signInBody,
-      response: { 200: sessionSchema },
-    },
-    handler: ({ body, ip }) => signIn(context, { ...body, address: ip }),
-  });
-
-  app.post('/auth/logout', {
-    config: { access: 'user' },
-    schema: { summary: 'Revoke this token', response: { 204: noContent } },
-    handler: async ({ user, token }, reply) => {
-      await closeSession(context, { userId: user.id, token });
-      return reply.code(204).send();
-    },
-  });
-
-  app.get('/me', {
-    config: { access: 'user' },
-    schema: { summary: 'My account', response: { 200: accountSchema } },
-    handler: async ({ user }) =>
-      presentAccount(
-        await accountById(context.db, user.id),
-        context.clock.now(),
-      ),
+    handler: ({ params, user }) =>
+      readProfile(context, { ...params, viewerId: user?.id }),
   });
 };

@@ -1,4 +1,6 @@
 import { LANGUAGES, ROLES, THEMES } from '@feria/domain/accounts';
+import { NOTIFICATION_GROUPS } from '@feria/domain/notifications';
+import { trustSchema } from '../deals/trust.js';
 import {
   arrayOf,
   boolean,
@@ -15,6 +17,7 @@ const setOf = values =>
   arrayOf(oneOf(values), { uniqueItems: true, maxItems: values.length });
 
 const roles = setOf(ROLES);
+const mutedNotifications = setOf(NOTIFICATION_GROUPS);
 const preferences = { language: oneOf(LANGUAGES), theme: oneOf(THEMES) };
 
 export const registrationBody = object(
@@ -33,6 +36,24 @@ export const signInBody = object({ email: string, password: string }, [
   'password',
 ]);
 
+export const changesBody = object({
+  username: string,
+  displayName: string,
+  avatarUrl: nullable(string),
+  province: nullable(string),
+  phone: nullable(string),
+  roles,
+  mutedNotifications,
+  ...preferences,
+});
+
+export const passwordBody = object(
+  { currentPassword: string, newPassword: string },
+  ['currentPassword', 'newPassword'],
+);
+
+export const deletionBody = object({ password: string }, ['password']);
+
 const publicFields = {
   ...personSchema.properties,
   displayName: string,
@@ -42,12 +63,20 @@ const publicFields = {
   createdAt: instant,
 };
 
+export const profileSchema = object({
+  ...publicFields,
+  trust: trustSchema,
+  followerCount: integer,
+  followingCount: integer,
+  isFollowed: boolean,
+});
+
 export const accountSchema = object({
   ...publicFields,
   ...preferences,
   email: string,
   phone: nullable(string),
-  mutedNotifications: arrayOf(string),
+  mutedNotifications,
   isAdmin: boolean,
   nextRenameAt: nullable(instant),
   pressRequestedAt: nullable(instant),

@@ -3,20 +3,13 @@ import {
   validateRegistration,
   validateSignIn,
 } from '@feria/domain/accounts';
-import {
-  conflict,
-  forbidden,
-  refuseInvalid,
-  unauthorized,
-} from '../platform/errors.js';
+import { forbidden, refuseInvalid, unauthorized } from '../platform/errors.js';
 import { attemptPassword, spendSignUp } from './attempts.js';
 import { hashPassword } from './passwords.js';
 import { presentAccount } from './present.js';
 import { accountByEmail, insertAccount, lockAccount } from './queries.js';
+import { fieldConflict } from './refusals.js';
 import { openSession } from './sessions.js';
-
-export const taken = field =>
-  conflict(`${field}_taken`, { [field]: `${field}_taken` });
 
 const admit = async (tx, account, now) => ({
   token: await openSession(tx, { userId: account.id, now }),
@@ -40,9 +33,10 @@ export const register = async (context, { address, ...form }) => {
       roles: JSON.stringify(roles),
       createdAt: now,
     });
-    if (!account)
-      throw taken((await accountByEmail(tx, email)) ? 'email' : 'username');
-    return admit(tx, account, now);
+    if (account) return admit(tx, account, now);
+    throw (await accountByEmail(tx, email))
+      ? fieldConflict('email', 'email_taken')
+      : fieldConflict('username', 'username_taken');
   });
 };
 

@@ -1,0 +1,36 @@
+import { noContent } from '../platform/http/schemas.js';
+import { registrationBody, sessionSchema, signInBody } from './schemas.js';
+import { closeSession } from './sessions.js';
+import { register, signIn } from './signIn.js';
+
+export const sessionRoutes = async (app, { context }) => {
+  app.post('/auth/register', {
+    config: { access: 'guest' },
+    schema: {
+      summary: 'Create an account and sign in',
+      body: registrationBody,
+      response: { 201: sessionSchema },
+    },
+    handler: async ({ body, ip }, reply) =>
+      reply.code(201).send(await register(context, { ...body, address: ip })),
+  });
+
+  app.post('/auth/login', {
+    config: { access: 'guest' },
+    schema: {
+      summary: 'Sign in',
+      body: signInBody,
+      response: { 200: sessionSchema },
+    },
+    handler: ({ body, ip }) => signIn(context, { ...body, address: ip }),
+  });
+
+  app.post('/auth/logout', {
+    config: { access: 'user' },
+    schema: { summary: 'Revoke this token', response: { 204: noContent } },
+    handler: async ({ user, token }, reply) => {
+      await closeSession(context, { userId: user.id, token });
+      return reply.code(204).send();
+    },
+  });
+};
