@@ -1,0 +1,1 @@
+export const serverOrigin = () => window.location.origin;
