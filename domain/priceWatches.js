@@ -9,4 +9,5 @@ export const validateWatch = ({ alertPct = null }) =>
     : { alertPct: 'alert_pct_range' };
 
 /** Rounded first, since $20 to $22 is 10% on paper and a hair under it in binary. */
-export const alertSize = change => Math.abs(round(change, 6));
+export const reachesAlert = (change, alertPct) =>
+  change !== null && Math.abs(round(change, 6)) >= alertPct;

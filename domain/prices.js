@@ -1,4 +1,4 @@
-import { formatDate, formatMonth, round } from './format.js';
+import { formatMonth, round } from './format.js';
 import { DAY, ecuadorDate, toIso } from './time.js';
 
 export const RANGE_MONTHS = { '1M': 1, '6M': 6, '1Y': 12, '5Y': 60 };
@@ -43,8 +43,6 @@ export const statistics = prices => ({
 export const isOutdated = (date, now) =>
   Date.parse(ecuadorDate(now)) - Date.parse(date) > FRESH_DAYS * DAY;
 
-/** The period that a point stands for: "2021", "feb 2026" or "1 mar 2026". */
-export const formatPeriod = (date, frequency, language) => {
-  if (frequency === 'annual') return date.slice(0, 4);
-  return (frequency === 'monthly' ? formatMonth : formatDate)(date, language);
-};
+/** The period that a point stands for: "2021" or "feb 2026". */
+export const formatPeriod = (date, frequency, language) =>
+  frequency === 'annual' ? date.slice(0, 4) : formatMonth(date, language);

@@ -8,8 +8,8 @@ CREATE TABLE watches (
 ) {{keyOnly}};
 CREATE INDEX watches_with_alerts ON watches (crop_id, user_id) WHERE alert_pct IS NOT NULL;
 
--- The latest date that each series has ever reached with its alerts sent. Only a later point is news.
+-- The latest month, as YYYY-MM, whose alerts each series has sent. Only a later one is news.
 CREATE TABLE alerted_series (
-  series_key TEXT PRIMARY KEY,
-  latest_date TEXT NOT NULL
+  series_id TEXT PRIMARY KEY,
+  month TEXT NOT NULL
 ) {{keyOnly}};
