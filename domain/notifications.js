@@ -1,45 +1,33 @@
-const order = id => ({ type: 'order', id });
-
-const dealStep = { group: 'deals', subject: ({ data }) => order(data.orderId) };
-const expiry = { group: 'expiry', subject: ({ refId }) => order(refId) };
+const byRef = (group, type) => ({
+  group,
+  subject: ({ refId }) => ({ type, id: refId }),
+});
 
 /**
- * Each type has a `group`, which a user can mute, and a `subject`, which a tap opens.
- *
- * | type             | refId             | data                                                                  |
- * | ---------------- | ----------------- | --------------------------------------------------------------------- |
- * | comment          | the order or post | targetType, and an order's title                                      |
- * | like             | the post          |                                                                       |
- * | follow           | the follower      |                                                                       |
- * | completion_…     | the completion    | orderId, title; once confirmed, also counted                          |
- * | order_…          | the order         | title                                                                 |
- * | price_alert      | the crop          | nameEs, nameEn, changePct, price, unit, place, seriesId               |
+ * Each type has a `group`, which a user can mute, and a `subject`, which a tap opens. `refId` is the subject's id.
+ * docs/notifications.md lists what each type's `data` holds.
  */
 export const NOTIFICATION_TYPES = {
   comment: {
     group: 'comments',
     subject: ({ refId, data }) => ({ type: data.targetType, id: refId }),
   },
-  like: {
-    group: 'likes',
-    subject: ({ refId }) => ({ type: 'post', id: refId }),
-  },
-  follow: {
-    group: 'follows',
-    subject: ({ refId }) => ({ type: 'user', id: refId }),
-  },
-  completion_requested: dealStep,
-  completion_confirmed: dealStep,
-  completion_declined: dealStep,
-  completion_withdrawn: dealStep,
-  completion_expired: dealStep,
-  order_expiring: expiry,
-  order_expired: expiry,
-  price_alert: {
-    group: 'prices',
-    subject: ({ refId }) => ({ type: 'crop', id: refId }),
-  },
+  like: byRef('likes', 'post'),
+  follow: byRef('follows', 'user'),
+  completion_requested: byRef('deals', 'deal'),
+  completion_confirmed: byRef('deals', 'deal'),
+  completion_declined: byRef('deals', 'deal'),
+  completion_expired: byRef('deals', 'deal'),
+  order_expiring: byRef('expiry', 'order'),
+  order_expired: byRef('expiry', 'order'),
+  price_alert: byRef('prices', 'crop'),
 };
+
+/** The bell shows "99+", so nothing counts further. */
+export const MOST_UNREAD = 100;
+
+/** How often the server speaks on an idle socket. A phone that hears nothing for twice as long has lost it. */
+export const HEARTBEAT_MS = 25_000;
 
 /** In the order in which Settings lists them. */
 export const NOTIFICATION_GROUPS = [
@@ -51,6 +39,6 @@ export const NOTIFICATION_GROUPS = [
   'follows',
 ];
 
-/** `{ type, id }` of the order, post, user or crop that a notification is about. */
+/** `{ type, id }` of the order, post, deal, user or crop that a notification is about. */
 export const subjectOf = notification =>
   NOTIFICATION_TYPES[notification.type].subject(notification);

@@ -4,6 +4,7 @@ export const PHOTO = {
   maxBytes: 8 * 1024 * 1024,
   maxSide: 1600,
   maxPixels: 50_000_000,
+  maxSourceSide: 10_000,
   uploadsPerDay: 200,
   // How long an upload waits for the draft that will use it.
   unattachedMs: 30 * DAY,

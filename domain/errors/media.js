@@ -2,7 +2,6 @@ import { PHOTO } from '../photos.js';
 import { DAY } from '../time.js';
 
 const MEGABYTES = PHOTO.maxBytes / 1024 ** 2;
-const MEGAPIXELS = PHOTO.maxPixels / 1e6;
 const DAYS_KEPT = PHOTO.unattachedMs / DAY;
 
 export const mediaErrors = {
@@ -19,8 +18,8 @@ export const mediaErrors = {
     en: `The photo is over ${MEGABYTES} MB. Choose a smaller one.`,
   },
   photo_too_many_pixels: {
-    es: `La foto es demasiado grande. Usa una de hasta ${MEGAPIXELS} megapíxeles.`,
-    en: `The photo is too large. Use one of up to ${MEGAPIXELS} megapixels.`,
+    es: `La foto tiene demasiados píxeles. Redúcela a ${PHOTO.maxSide} por lado e intenta de nuevo.`,
+    en: `The photo has too many pixels. Reduce it to ${PHOTO.maxSide} a side and try again.`,
   },
   photo_limit: {
     es: `Puedes subir hasta ${PHOTO.uploadsPerDay} fotos por día. Intenta mañana.`,

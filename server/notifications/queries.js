@@ -1,8 +1,6 @@
+import { MOST_UNREAD } from '@feria/domain/notifications';
 import { personColumns } from '../accounts/people.js';
 import { allOf, insertion, sql } from '../platform/sql.js';
-
-// The bell shows "99+", so counting further would only cost time.
-const MOST_COUNTED = 100;
 
 // What someone did is hidden from the moment they ask for their deletion.
 const visible = sql`
@@ -41,7 +39,7 @@ export const listNotifications = (db, { userId, before, after, limit }) =>
 export const countUnread = async (db, userId) => {
   const { count } = await db.get(sql`
     SELECT count(*) AS count FROM (
-      SELECT n.id ${visible} AND n.user_id = ${userId} AND n.is_read = 0 LIMIT ${MOST_COUNTED}
+      SELECT n.id ${visible} AND n.user_id = ${userId} AND n.is_read = 0 LIMIT ${MOST_UNREAD}
     ) unread`);
   return count;
 };
