@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@feria/domain/time';
-import { uploadPhoto } from '../media/testPhotos.js';
+import { uploadPhoto } from '../testing/photos.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const rename = (user, username) => user.patch('/me', { username });
