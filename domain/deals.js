@@ -11,24 +11,30 @@ export const DEAL_STATUSES = ['requested', 'confirmed', 'declined', 'expired'];
 /** Why a request is `expired`. `cancelled`: its order or one of its parties is gone. */
 export const EXPIRY_REASONS = ['withdrawn', 'timed_out', 'cancelled'];
 
-/** What each party may do with a request while it waits. */
-export const DEAL_ACTIONS = {
-  confirm: { by: 'counterparty', status: 'confirmed' },
-  decline: { by: 'counterparty', status: 'declined' },
-  withdraw: { by: 'owner', status: 'expired', expiryReason: 'withdrawn' },
+/** What each of a pending order's actions makes of its request. Who may act is in the order's own table. */
+export const DEAL_OUTCOMES = {
+  confirm: { status: 'confirmed' },
+  decline: { status: 'declined' },
+  withdraw: { status: 'expired', expiryReason: 'withdrawn' },
+  timeout: { status: 'expired', expiryReason: 'timed_out' },
 };
 
-export const roleIn = (deal, userId) => {
-  if (userId === deal.ownerId) return 'owner';
-  return userId === deal.counterpartyId ? 'counterparty' : null;
-};
+export const CANCELLED = { status: 'expired', expiryReason: 'cancelled' };
 
-/** A pair's 30 days run from its last counted deal; an uncounted one does not restart them. */
-export const pairStanding = (lastCountedAt, now) => {
-  const isCounted =
-    lastCountedAt === null || now >= lastCountedAt + DEALS.pairWaitMs;
-  return {
-    isCounted,
-    pairCountsAgainAt: (isCounted ? now : lastCountedAt) + DEALS.pairWaitMs,
-  };
-};
+export const ROLES = ['owner', 'counterparty'];
+
+export const roleIn = (deal, userId) =>
+  ROLES.find(role => deal[`${role}Id`] === userId);
+
+export const otherRole = role => ROLES.find(other => other !== role);
+
+export const answerDeadline = deal => deal.createdAt + DEALS.answerWithinMs;
+
+/**
+ * Whether a deal confirmed `now` counts, given when the pair may next count (null if it has never dealt).
+ * The 30 days run from the last counted deal; an uncounted one does not restart them.
+ */
+export const pairStanding = (countsAgainAt, now) =>
+  countsAgainAt !== null && now < countsAgainAt
+    ? { isCounted: false, pairCountsAgainAt: countsAgainAt }
+    : { isCounted: true, pairCountsAgainAt: now + DEALS.pairWaitMs };

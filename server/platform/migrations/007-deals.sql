@@ -23,6 +23,7 @@ CREATE TABLE completions (
 CREATE INDEX completions_by_order ON completions (order_id, id);
 CREATE INDEX completions_by_owner ON completions (owner_id, status, id);
 CREATE INDEX completions_by_counterparty ON completions (counterparty_id, status, id);
+CREATE INDEX completions_by_pair ON completions (owner_id, counterparty_id) WHERE status = 'confirmed';
 CREATE UNIQUE INDEX completions_live ON completions (order_id) WHERE status = 'requested';
 CREATE INDEX completions_waiting ON completions (created_at) WHERE status = 'requested';
 
