@@ -25,6 +25,10 @@ export const authenticate = async (context, token) => {
   return user;
 };
 
+/** Whether a token still works. Asking is no activity of its user. */
+export const isSessionOpen = async ({ db }, token) =>
+  Boolean(await userOfSession(db, digest(token)));
+
 export const closeSession = ({ db }, { userId, token }) =>
   db.transaction(async tx => {
     await deleteSession(tx, digest(token));

@@ -1,11 +1,12 @@
 import { PHOTO } from '@feria/domain/photos';
-import fastq from 'fastq';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const QUALITY = 78;
 const THUMBNAIL = { side: 480, bytes: 27_000, qualities: [75, 60, 45, 30, 20] };
 
 // One photo at a time, on one thread and with nothing kept: the other cores and the memory stay with the readers.
+const inTurn = pLimit(1);
 sharp.cache(false);
 sharp.concurrency(1);
 
@@ -37,7 +38,5 @@ const render = async file => {
   return { full, thumbnail: await renderThumbnail(full) };
 };
 
-const queue = fastq.promise(render, 1);
-
 /** `{ full, thumbnail }` as JPEG: upright, resized and with no metadata. */
-export const renderPhoto = file => queue.push(file);
+export const renderPhoto = file => inTurn(render, file);

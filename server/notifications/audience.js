@@ -1,4 +1,4 @@
-import { authenticate } from '../accounts/sessions.js';
+import { authenticate, isSessionOpen } from '../accounts/sessions.js';
 import { readEvent } from './inbox.js';
 import { NOTIFIED } from './notify.js';
 
@@ -22,7 +22,7 @@ export const createAudience = async context => {
   const closeRevoked = async ({ userId }) => {
     const kept = [];
     for (const [socket, token] of byUser.get(userId) ?? []) {
-      if (await authenticate(context, token)) kept.push(socket);
+      if (await isSessionOpen(context, token)) kept.push(socket);
       else socket.close(CLOSE_UNAUTHORIZED);
     }
     return kept;
@@ -53,7 +53,7 @@ export const createAudience = async context => {
       if (!user || socket.readyState !== socket.OPEN) return false;
       join(socket, { userId: user.id, token });
       // A revocation between the first look and joining would have found no socket to close.
-      return Boolean(await authenticate(context, token));
+      return isSessionOpen(context, token);
     },
   };
 };
