@@ -11,6 +11,12 @@ const CHANNEL = {
   importance: AndroidImportance.HIGH,
 };
 
+// On Android, Notifee reads a title and a body as HTML.
+const asText = text =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
 const listeners = new Set();
 let unheardTap = null;
 let lastTappedId = null;
@@ -59,8 +65,8 @@ const PushService = {
   show: async ({ id, title, body, data = {} }) => {
     await notifee.displayNotification({
       id: String(id),
-      title,
-      body,
+      title: asText(title),
+      ...(body && { body: asText(body) }),
       // Notifee refuses null values.
       data: { json: JSON.stringify(data) },
       android: {

@@ -37,6 +37,16 @@ test('a notification passes Notifee’s checks, shows once, and can be cleared',
   expect(device.notifications).toEqual([]);
 });
 
+test('what users wrote stays text', async () => {
+  await PushService.show({ id: 1, title: 'Maíz & <b>soya' });
+  expect(device.notifications[0].title).toBe(
+    Platform.select({
+      ios: 'Maíz & <b>soya',
+      android: 'Maíz &amp; &lt;b>soya',
+    }),
+  );
+});
+
 test('a tap gives the notification’s data once', async () => {
   const shown = await show('2');
   expect(await tapsHeardDuring(() => device.tapNotification(shown))).toEqual([

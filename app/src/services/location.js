@@ -11,7 +11,8 @@ const locate = ({ mayPrompt }) => {
     skipPermissionRequests: !mayPrompt,
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
-    locationProvider: 'playServices',
+    // The Play Services provider ignores the timeout, and can crash when a request is retried.
+    locationProvider: 'android',
   });
   return readPosition(Geolocation);
 };

@@ -1,4 +1,4 @@
-import { round } from '@feria/domain/format';
+import { roundPosition } from '@feria/domain/positions';
 import { MINUTE } from '@feria/domain/time';
 
 const PERMISSION_DENIED = 1;
@@ -11,7 +11,7 @@ const OPTIONS = {
 /** Asks a phone's or a browser's geolocation for a position, and rounds it to about a kilometre. */
 export const readPosition = geolocation =>
   new Promise(resolve => {
-    // Play Services ignores the timeout option, and a browser does not count its prompt in it.
+    // A browser's own timeout waits for its prompt, which may never be answered.
     const deadline = setTimeout(() => fail({}), OPTIONS.timeout + 1000);
     const answer = result => {
       clearTimeout(deadline);
@@ -22,9 +22,6 @@ export const readPosition = geolocation =>
         failure: code === PERMISSION_DENIED ? 'denied' : 'unavailable',
       });
     const succeed = ({ coords }) =>
-      answer({
-        lat: round(coords.latitude, 2),
-        lng: round(coords.longitude, 2),
-      });
+      answer(roundPosition({ lat: coords.latitude, lng: coords.longitude }));
     geolocation.getCurrentPosition(succeed, fail, OPTIONS);
   });
