@@ -1,6 +1,6 @@
 import { getDistance, isPointInPolygon } from 'geolib';
 import { round } from './format.js';
-import { CANTONS } from './places.js';
+import { cantonByCode, CANTONS } from './places.js';
 
 const outline = text =>
   text
@@ -39,3 +39,6 @@ export const nearestCantons = (position, count = 3) =>
     .sort((a, b) => a.metres - b.metres)
     .slice(0, count)
     .map(({ canton }) => canton);
+
+/** Where an order is: at its pin, or else at its canton's point. */
+export const pointOf = ({ geo, canton }) => geo ?? cantonByCode(canton);

@@ -67,6 +67,10 @@ export const orderErrors = {
     es: 'Elige una fecha del calendario.',
     en: 'Choose a date from the calendar.',
   },
+  crop_not_listed: {
+    es: 'Elige un producto de la lista.',
+    en: 'Choose a crop from the list.',
+  },
   province_unknown: {
     es: 'Elige una provincia de la lista.',
     en: 'Choose a province from the list.',

@@ -1,0 +1,53 @@
+import { allOf, join, sql } from '../platform/sql.js';
+import { cardColumns } from './cards.js';
+
+// CROSS JOIN tells SQLite to start from the orders.
+const selectCards = (conditions, columns = cardColumns) => sql`
+  SELECT ${columns} FROM orders o CROSS JOIN users u
+  WHERE u.id = o.owner_id AND u.deletion_requested_at IS NULL AND ${allOf(conditions)}`;
+
+const newestCards = (db, conditions, { fromId, count }) =>
+  db.all(
+    sql`${selectCards([...conditions, sql`o.id <= ${fromId}`])} ORDER BY o.id DESC LIMIT ${count}`,
+  );
+
+// Spelled as in the partial indexes, which neither engine would match to a bound value.
+const openAt = now => sql`o.status = 'open' AND o.expires_at > ${now}`;
+
+const inStatus = (status, now) => {
+  if (status === 'open') return openAt(now);
+  if (status !== 'closed') return sql`o.status = ${status}`;
+  return sql`(o.status = 'closed' OR (o.status = 'open' AND o.expires_at <= ${now}))`;
+};
+
+const seenBy = viewer =>
+  !viewer?.isAdmin && sql`(o.status <> 'hidden' OR o.owner_id = ${viewer?.id})`;
+
+/** Open orders from `fromId` down, of one crop or of all. */
+export const listOpenCards = (db, { cropId, now, ...range }) =>
+  newestCards(db, [openAt(now), cropId && sql`o.crop_id = ${cropId}`], range);
+
+export const listCardsOf = (db, { ownerId, status, viewer, now, ...range }) =>
+  newestCards(
+    db,
+    [
+      sql`o.owner_id = ${ownerId}`,
+      seenBy(viewer),
+      status && inStatus(status, now),
+    ],
+    range,
+  );
+
+/** Those of the orders that are still open, in no order. */
+export const listCardsById = async (db, ids, now) =>
+  ids.length === 0
+    ? []
+    : db.all(selectCards([sql`o.id IN (${join(ids)})`, openAt(now)]));
+
+export const findOrderSeenBy = (db, { orderId, viewer }) =>
+  db.get(
+    selectCards(
+      [sql`o.id = ${orderId}`, seenBy(viewer)],
+      sql`${cardColumns}, o.description, o.contact_phone`,
+    ),
+  );

@@ -1,0 +1,69 @@
+/* eslint-disable no-bitwise */
+// A set of a segment's slots: an array while it is small, as for most words, and then one bit a slot.
+
+export const SLOTS = 8192;
+
+const WORDS = SLOTS / 32;
+const LONGEST_ARRAY = 64;
+
+export const newBits = () => new Int32Array(WORDS);
+
+const setBit = (bits, slot) => {
+  bits[slot >>> 5] |= 1 << slot;
+};
+
+const setBits = (bits, set) => {
+  if (Array.isArray(set)) for (const slot of set) setBit(bits, slot);
+  else for (let i = 0; i < WORDS; i++) bits[i] |= set[i];
+  return bits;
+};
+
+/** Returns the set, or the one that takes its place. */
+export const withSlot = (set, slot) => {
+  if (!set) return [slot];
+  if (Array.isArray(set))
+    return set.push(slot) > LONGEST_ARRAY ? setBits(newBits(), set) : set;
+  setBit(set, slot);
+  return set;
+};
+
+export const dropSlot = (set, slot) => {
+  if (!Array.isArray(set)) set[slot >>> 5] &= ~(1 << slot);
+  else if (set.includes(slot)) set.splice(set.indexOf(slot), 1);
+};
+
+// Reused by every search, none of which waits between filling and reading them.
+const [remaining, union] = [newBits(), newBits()];
+const found = new Uint16Array(SLOTS);
+const NOTHING = found.subarray(0, 0);
+
+const keepCommon = (bits, other) => {
+  let any = 0;
+  for (let i = 0; i < WORDS; i++) any |= bits[i] &= other[i];
+  return any !== 0;
+};
+
+/**
+ * The slots of `bits` that have a term of every clause, highest first. `sets` maps a term to its set. The result is
+ * good until the next call.
+ */
+export const slotsMatching = (bits, sets, clauses) => {
+  remaining.set(bits);
+  for (const terms of clauses) {
+    union.fill(0);
+    for (const term of terms) {
+      const set = sets.get(term);
+      if (set) setBits(union, set);
+    }
+    if (!keepCommon(remaining, union)) return NOTHING;
+  }
+  let count = 0;
+  for (let i = WORDS - 1; i >= 0; i--) {
+    for (let word = remaining[i]; word !== 0;) {
+      const bit = 31 - Math.clz32(word);
+      found[count++] = i * 32 + bit;
+      word ^= 1 << bit;
+    }
+  }
+  return found.subarray(0, count);
+};
