@@ -1,15 +1,16 @@
 import { toIso } from '@feria/domain/time';
 import { presentPerson } from '../accounts/people.js';
+import { findOrderSeenBy } from '../orders/cardQueries.js';
 import { forbidden, found } from '../platform/errors.js';
 import { readCursor, toPage } from '../platform/paging.js';
 import { countDeclines, listCandidates } from './candidateQueries.js';
 import { presentPairWait } from './present.js';
-import { findOrder } from './queries.js';
 
-export const findOwnOrder = async (db, { orderId, ownerId }) => {
-  const order = found(await findOrder(db, orderId));
-  if (order.ownerId !== ownerId) throw forbidden();
-  return order;
+export const refuseUnlessOwner = async (db, { orderId, ownerId }) => {
+  const order = found(
+    await findOrderSeenBy(db, { orderId, viewer: { id: ownerId } }),
+  );
+  if (order.personId !== ownerId) throw forbidden();
 };
 
 export const readCandidates = async (
@@ -17,7 +18,7 @@ export const readCandidates = async (
   { orderId, ownerId, cursor, limit },
 ) => {
   const now = clock.now();
-  await findOwnOrder(db, { orderId, ownerId });
+  await refuseUnlessOwner(db, { orderId, ownerId });
   const rows = await listCandidates(db, {
     orderId,
     ownerId,

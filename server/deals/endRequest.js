@@ -1,6 +1,7 @@
 import { DEAL_OUTCOMES } from '@feria/domain/deals';
+import { lockOrder } from '../orders/queries.js';
 import { moveOrder } from '../orders/transitions.js';
-import { lockOrder, resolveRequest } from './queries.js';
+import { resolveRequest } from './queries.js';
 
 /** Resolves a request, moves its order and returns the deal; or nothing, when another transition got there first. */
 export const endRequest = async (

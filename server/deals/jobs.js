@@ -1,1 +1,3 @@
-export const dealJobs = [];
+import { timeOutRequests } from './timeouts.js';
+
+export const dealJobs = [timeOutRequests];

@@ -1,12 +1,5 @@
 import { assignments, insertion, sql } from '../platform/sql.js';
 
-export const findOrder = (db, orderId) =>
-  db.get(sql`SELECT owner_id, kind, crop_id FROM orders WHERE id = ${orderId}`);
-
-/** Every change to a request first holds its order's row, so that two of them cannot interleave. */
-export const lockOrder = (tx, orderId) =>
-  tx.run(sql`UPDATE orders SET owner_id = owner_id WHERE id = ${orderId}`);
-
 export const findDeal = (db, id) =>
   db.get(sql`SELECT * FROM completions WHERE id = ${id}`);
 

@@ -4,9 +4,9 @@ import { moveOrder } from '../orders/transitions.js';
 import { conflict, forbidden, found, invalid } from '../platform/errors.js';
 import { spendDaily } from '../platform/limits.js';
 import { listCandidates } from './candidateQueries.js';
-import { findOwnOrder } from './candidates.js';
+import { refuseUnlessOwner } from './candidates.js';
 import { endRequest } from './endRequest.js';
-import { findDeal, insertRequest, lockOrder } from './queries.js';
+import { findDeal, insertRequest } from './queries.js';
 import { settleScores } from './settlement.js';
 import { tellParty } from './tellParty.js';
 
@@ -17,9 +17,8 @@ export const requestDeal = (
 ) =>
   db.transaction(async tx => {
     const now = clock.now();
-    await lockOrder(tx, orderId);
-    const order = await findOwnOrder(tx, { orderId, ownerId });
-    await moveOrder(tx, { orderId, action: 'request', now });
+    await refuseUnlessOwner(tx, { orderId, ownerId });
+    const order = await moveOrder(tx, { orderId, action: 'request', now });
     const [candidate] = await listCandidates(tx, {
       orderId,
       ownerId,
