@@ -1,1 +1,3 @@
-export const accountJobs = [];
+import { purgeOverdueAccounts } from './deletion.js';
+
+export const accountJobs = [purgeOverdueAccounts];
