@@ -1,8 +1,8 @@
-import { maskPhones } from '@feria/domain/phones';
 import { COMMENT_LIMITS, validateComment } from '@feria/domain/posts';
 import { toIso } from '@feria/domain/time';
 import { presentPerson } from '../accounts/people.js';
 import { notify } from '../notifications/notify.js';
+import { textFor } from '../orders/cards.js';
 import { forbidden, found, refuseInvalid } from '../platform/errors.js';
 import { createOnce } from '../platform/idempotency.js';
 import { spendDaily } from '../platform/limits.js';
@@ -23,7 +23,7 @@ const presentComment = (row, { viewer, now }) => ({
   authorId: row.personId,
   author: presentPerson(row, now),
   // A number would still identify someone whose account is gone.
-  text: viewer && row.personId ? row.text : maskPhones(row.text),
+  text: textFor(row.personId && viewer, row.text),
   createdAt: toIso(row.createdAt),
 });
 

@@ -1,42 +1,61 @@
 import { accountByUsername } from '../accounts/queries.js';
+import { listOpenCards } from '../orders/cardQueries.js';
+import { presentCard } from '../orders/cards.js';
 import { found } from '../platform/errors.js';
 import { listFollowedNews, listPosts } from './feedQueries.js';
 import { mergedPage } from './mergedPage.js';
 import { presentPost } from './posts.js';
 
-const postSource = (db, filter, list = listPosts) => ({
+const source = (list, present) => (db, filter) => ({
   load: range => list(db, { ...filter, ...range }),
-  present: row => presentPost(row, filter),
+  present: row => present(row, filter),
 });
 
-const newsSource = (db, filter) => postSource(db, { ...filter, only: 'news' });
+const orders = source(listOpenCards, (row, filter) => ({
+  type: 'order',
+  ...presentCard(row, filter),
+}));
+const posts = source(listPosts, presentPost);
+const followedNews = source(listFollowedNews, presentPost);
+const news = (db, filter) => posts(db, { ...filter, only: 'news' });
 
 // A crop's news comes before everything else about it.
-const postSources = (db, filter) =>
+const postsAndNews = (db, filter) =>
   filter.cropId
     ? [
-        { ...newsSource(db, filter), isPinned: true },
-        postSource(db, { ...filter, only: 'other' }),
+        { ...news(db, filter), isPinned: true },
+        posts(db, { ...filter, only: 'other' }),
       ]
-    : [postSource(db, filter)];
+    : [posts(db, filter)];
 
 const SOURCES_BY_TAB = {
-  all: (db, filter) => [...postSources(db, filter)],
-  orders: (db, filter) => [],
-  posts: postSources,
-  news: (db, filter) => [newsSource(db, filter)],
+  all: [postsAndNews, orders],
+  orders: [orders],
+  posts: [postsAndNews],
+  news: [news],
 };
 
-export const readFeed = async ({ db, clock }, viewer, query) => {
-  const { tab, cropId, author } = query;
-  const authorId =
-    author && found(await accountByUsername(db, author.toLowerCase())).id;
-  const filter = { viewer, cropId, authorId, now: clock.now() };
-  return mergedPage(SOURCES_BY_TAB[tab](db, filter), query);
-};
-
-export const readFollowedNews = ({ db, clock }, viewer, query) =>
-  mergedPage(
-    [postSource(db, { viewer, now: clock.now() }, listFollowedNews)],
-    query,
+const readSources = ({ db, clock }, sources, { cursor, limit, ...filter }) => {
+  const now = clock.now();
+  return mergedPage(
+    sources.flatMap(open => open(db, { ...filter, now })),
+    { cursor, limit },
   );
+};
+
+export const readFeed = (context, viewer, { tab, ...query }) =>
+  readSources(context, SOURCES_BY_TAB[tab], { ...query, viewer });
+
+export const readFollowedNews = (context, viewer, query) =>
+  readSources(context, [followedNews], { ...query, viewer });
+
+export const readPostsOf = async (context, viewer, { username, ...query }) => {
+  const author = found(
+    await accountByUsername(context.db, username.toLowerCase()),
+  );
+  return readSources(context, [posts], {
+    ...query,
+    viewer,
+    authorId: author.id,
+  });
+};

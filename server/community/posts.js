@@ -1,8 +1,8 @@
-import { maskPhones } from '@feria/domain/phones';
 import { POST_LIMITS, validatePost } from '@feria/domain/posts';
 import { toIso } from '@feria/domain/time';
 import { presentPerson } from '../accounts/people.js';
 import { setPhotos } from '../media/attachments.js';
+import { textFor } from '../orders/cards.js';
 import { forbidden, found, refuseInvalid } from '../platform/errors.js';
 import { createOnce } from '../platform/idempotency.js';
 import { spendDaily } from '../platform/limits.js';
@@ -15,7 +15,7 @@ export const presentPost = (row, { viewer, now }) => ({
   id: row.id,
   authorId: row.personId,
   author: presentPerson(row, now),
-  text: viewer ? row.text : maskPhones(row.text),
+  text: textFor(viewer, row.text),
   photos: JSON.parse(row.photos),
   cropId: row.cropId,
   isNews: row.isNews && row.isPress,
@@ -37,7 +37,7 @@ export const createPost = async (context, user, { key, ...post }) => {
   if (isNews && !user.isPress) throw forbidden('press_only');
   refuseInvalid({
     ...validatePost(post),
-    ...(cropId && !cropById(cropId) && { cropId: 'invalid' }),
+    ...(cropId && !cropById(cropId) && { cropId: 'crop_not_listed' }),
   });
   const author = { userId: user.id, now: context.clock.now() };
 

@@ -37,7 +37,7 @@ test('a post outside the limits is refused by field, and one at them is taken', 
     [{ text: 'a'.repeat(2001) }, { text: 'post_too_long' }],
     [{ photos: Array(5).fill(url) }, { photos: 'post_too_many_photos' }],
     [{ photos: [url] }, { photos: 'photo_not_yours' }],
-    [{ cropId: 'unicornio' }, { cropId: 'invalid' }],
+    [{ cropId: 'unicornio' }, { cropId: 'crop_not_listed' }],
   ];
 
   for (const [fields, errors] of refusals) {

@@ -1,4 +1,5 @@
 import { personSchema } from '../accounts/people.js';
+import { cardSchema } from '../orders/cards.js';
 import {
   arrayOf,
   boolean,
@@ -9,6 +10,7 @@ import {
   object,
   oneOf,
   string,
+  text,
 } from '../platform/http/schemas.js';
 import { TARGET_TYPES } from './commentQueries.js';
 
@@ -27,6 +29,19 @@ export const postSchema = object({
   status: oneOf(['visible', 'hidden']),
   createdAt: instant,
 });
+
+// One object with the fields of both: a union would have every item validated as it is written.
+export const feedItemSchema = {
+  ...object({
+    ...cardSchema.properties,
+    ...postSchema.properties,
+    type: oneOf(['order', 'post']),
+    status: string,
+  }),
+  description: "An order's card or a post, as `type` says",
+};
+
+export const usernameParams = object({ username: text(100) }, ['username']);
 
 export const commentTarget = { targetType: oneOf(TARGET_TYPES), targetId: id };
 

@@ -36,16 +36,3 @@ export const readPages = async (client, url, between) => {
   }
   return items;
 };
-
-export const offer = (user, fields) =>
-  create(user, '/orders', {
-    kind: 'sell',
-    title: 'Cacao seco',
-    cropId: 'cacao-ccn51',
-    quantity: 100,
-    unit: 'quintal',
-    province: '12',
-    canton: '1201',
-    contactPhone: '+593991234567',
-    ...fields,
-  });
