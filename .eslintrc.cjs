@@ -31,6 +31,7 @@ module.exports = {
       files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'app/*.*js'],
       env: { node: true },
     },
+    { files: ['app/src/testing/**'], env: { jest: true, node: true } },
     { files: ['scripts/**', 'bench/**'], rules: { 'no-console': 'off' } },
     {
       // These suites run on node:test, where Jest's rules misread `test`.

@@ -34,6 +34,10 @@ export const commonErrors = {
     es: 'Algo falló de nuestro lado. Intenta de nuevo.',
     en: 'Something went wrong on our side. Try again.',
   },
+  photo_missing: {
+    es: 'Una foto ya no está en tu teléfono. Quítala y elígela otra vez.',
+    en: 'A photo is no longer on your phone. Remove it and choose it again.',
+  },
   no_answer: {
     es: 'No pudimos conectarnos. Revisa tu señal e intenta de nuevo.',
     en: 'We could not connect. Check your signal and try again.',

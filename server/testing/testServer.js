@@ -12,6 +12,12 @@ const START = Date.parse('2027-01-06T17:00:00Z');
 
 const stoppedClock = now => ({ now: () => now, advance: ms => (now += ms) });
 
+/** For tests with an app, which reads the real time: a clock that runs, and can also be moved ahead. */
+export const runningClock = (ahead = 0) => ({
+  now: () => Date.now() + ahead,
+  advance: ms => (ahead += ms),
+});
+
 /**
  * The real server on a new database, called through `inject`, with a clock that moves only by `clock.advance`.
  * It closes with the test `t`, when one is given.

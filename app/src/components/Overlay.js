@@ -1,0 +1,43 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../theme';
+
+/** Dims the screen under a sheet or a dialog. A tap outside, Android's Back and Escape all close it. */
+const Overlay = ({ label, onClose, style, children }) => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + 24 }, style]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+}));
+
+export default Overlay;

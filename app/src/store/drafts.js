@@ -1,0 +1,30 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedIn, signedOut } from './session';
+
+const EMPTY = { ownerId: null, byKey: {} };
+
+/** Unsent forms. They outlast an expired session, but not a sign-out or another user's sign-in. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: EMPTY,
+  reducers: {
+    draftSaved: (drafts, { payload: { key, draft } }) => {
+      drafts.byKey[key] = draft;
+    },
+    draftDropped: (drafts, { payload: key }) => {
+      delete drafts.byKey[key];
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedIn, (drafts, { payload: { user } }) =>
+        drafts.ownerId === user.id ? drafts : { ...EMPTY, ownerId: user.id },
+      )
+      .addCase(signedOut, (drafts, { payload }) =>
+        payload?.hasExpired ? drafts : EMPTY,
+      ),
+  selectors: { selectDraft: (drafts, key) => drafts.byKey[key] },
+});
+
+export const { draftDropped, draftSaved } = draftsSlice.actions;
+export const { selectDraft } = draftsSlice.selectors;
