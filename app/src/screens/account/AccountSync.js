@@ -1,0 +1,3 @@
+const AccountSync = () => null;
+
+export default AccountSync;

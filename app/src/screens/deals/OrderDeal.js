@@ -1,0 +1,3 @@
+const OrderDeal = () => null;
+
+export default OrderDeal;

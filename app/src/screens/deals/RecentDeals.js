@@ -1,0 +1,3 @@
+const RecentDeals = () => null;
+
+export default RecentDeals;

@@ -1,0 +1,3 @@
+const TrustCard = () => null;
+
+export default TrustCard;

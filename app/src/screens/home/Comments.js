@@ -1,0 +1,3 @@
+const Comments = () => null;
+
+export default Comments;

@@ -1,0 +1,3 @@
+const CropPosts = () => null;
+
+export default CropPosts;

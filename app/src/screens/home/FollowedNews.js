@@ -1,0 +1,3 @@
+const FollowedNews = () => null;
+
+export default FollowedNews;

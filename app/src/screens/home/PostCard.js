@@ -1,0 +1,3 @@
+const PostCard = () => null;
+
+export default PostCard;

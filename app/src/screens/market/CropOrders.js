@@ -1,0 +1,3 @@
+const CropOrders = () => null;
+
+export default CropOrders;

@@ -1,0 +1,3 @@
+const OrderCard = () => null;
+
+export default OrderCard;

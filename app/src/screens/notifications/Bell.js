@@ -1,0 +1,3 @@
+const Bell = () => null;
+
+export default Bell;

@@ -1,0 +1,3 @@
+const LiveNotifications = () => null;
+
+export default LiveNotifications;

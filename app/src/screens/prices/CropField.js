@@ -1,0 +1,3 @@
+const CropField = () => null;
+
+export default CropField;

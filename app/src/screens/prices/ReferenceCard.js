@@ -1,0 +1,3 @@
+const ReferenceCard = () => null;
+
+export default ReferenceCard;

@@ -1,0 +1,3 @@
+const WatchedCrops = () => null;
+
+export default WatchedCrops;

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import axe from 'axe-core';
+import sharp from 'sharp';
+
+const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
+const GUTTER = 12;
+
+const seriousProblems = async () => {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
+      ),
+    );
+};
+
+const settle = async () => {
+  await document.fonts.ready;
+  await new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(resolve)),
+  );
+  const ending = document
+    .getAnimations()
+    .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+  await Promise.allSettled(ending.map(animation => animation.finished));
+};
+
+const saveSideBySide = async (name, pictures, { width, height }) => {
+  await mkdir(SHOTS, { recursive: true });
+  const size = { width: pictures.length * (width + GUTTER) - GUTTER, height };
+  await sharp({ create: { ...size, channels: 3, background: 'gray' } })
+    .composite(
+      pictures.map((input, index) => ({
+        input,
+        left: index * (width + GUTTER),
+        top: 0,
+      })),
+    )
+    .toFile(`${SHOTS}${name}.png`);
+};
+
+/**
+ * Checks the screen as it stands with axe-core, in dark and in light. With SHOTS=1 it also saves both pictures side by
+ * side as e2e/shots/NAME.png.
+ */
+export const inspect = async (page, name) => {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(axe.source);
+  const pictures = [];
+  const problems = [];
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(settle);
+    if (process.env.SHOTS)
+      pictures.unshift(await page.screenshot({ scale: 'css' }));
+    problems.push(
+      ...(await page.evaluate(seriousProblems)).map(
+        problem => `${name}, ${colorScheme}: ${problem}`,
+      ),
+    );
+  }
+  if (process.env.SHOTS)
+    await saveSideBySide(name, pictures, page.viewportSize());
+  assert.deepEqual(problems, []);
+};
