@@ -3,8 +3,8 @@ import { insertion, join, sql } from '../platform/sql.js';
 const onTarget = ({ targetType, targetId }) =>
   sql`target_type = ${targetType} AND target_id = ${targetId}`;
 
-export const insertPhoto = (tx, photo) =>
-  tx.run(sql`INSERT INTO photos ${insertion(photo)}`);
+export const insertPhoto = (db, photo) =>
+  db.run(sql`INSERT INTO photos ${insertion(photo)}`);
 
 /** Marks the photos as in use, which also locks them against the sweep and against another target letting them go. */
 export const holdPhotos = (tx, names) =>

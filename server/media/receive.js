@@ -1,7 +1,9 @@
+import { open } from 'node:fs/promises';
 import { PHOTO } from '@feria/domain/photos';
 import { isOutage } from '../platform/database/failures.js';
 import { ApiError, invalid } from '../platform/errors.js';
 
+const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const LIMITS = {
@@ -11,6 +13,7 @@ const LIMITS = {
   fieldSize: 1024,
 };
 
+const wrongType = () => new ApiError(415, 'photo_type');
 const tooLarge = () => new ApiError(413, 'photo_too_large');
 
 // The parser's errors for a broken form carry no status, so all but a failing disk are the sender's.
@@ -18,9 +21,17 @@ const refuseBrokenForm = error => {
   throw isOutage(error) ? error : invalid({ file: 'invalid' });
 };
 
+const signatureOf = async file => {
+  const handle = await open(file);
+  const { buffer } = await handle
+    .read(Buffer.alloc(8))
+    .finally(() => handle.close());
+  return buffer.toString('hex');
+};
+
 /** Streams the form's file to a temporary one, which goes when the request ends: a slow upload holds no memory. */
 export const receiveFile = async request => {
-  if (!request.isMultipart()) throw new ApiError(415, 'photo_type');
+  if (!request.isMultipart()) throw wrongType();
   if (request.headers['content-length'] > PHOTO.maxBytes + FORM_OVERHEAD_BYTES)
     throw tooLarge();
   // The parser's own size error can be missed, leaving a file cut short. `truncated` is always right.
@@ -30,5 +41,7 @@ export const receiveFile = async request => {
   const part = files.find(each => each.fieldname === 'file');
   if (!part) throw invalid({ file: 'required' });
   if (part.file.truncated) throw tooLarge();
+  // The encoder also reads SVG and much else, and none of those parsers should meet a stranger's file.
+  if (!JPEG_OR_PNG.test(await signatureOf(part.filepath))) throw wrongType();
   return part.filepath;
 };

@@ -1,42 +1,29 @@
-import { PHOTO } from '@feria/domain/photos';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { deserialize } from 'node:v8';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import { ApiError } from '../platform/errors.js';
 
-const QUALITY = 78;
-const THUMBNAIL = { side: 480, bytes: 27_000, qualities: [75, 60, 45, 30, 20] };
+const ENCODER = fileURLToPath(new URL('encoder.js', import.meta.url));
+const OPTIONS = { encoding: 'buffer', maxBuffer: Infinity, timeout: 60_000 };
+const STATUS = { photo_too_many_pixels: 413, photo_damaged: 400 };
 
-// One photo at a time, on one thread and with nothing kept: the other cores and the memory stay with the readers.
+const run = promisify(execFile);
 const inTurn = pLimit(1);
-sharp.cache(false);
-sharp.concurrency(1);
 
-const within = side => ({
-  width: side,
-  height: side,
-  fit: 'inside',
-  withoutEnlargement: true,
-});
-
-// Leaves and grain take several times the bytes of a plain scene, so the quality drops until the size fits.
-const renderThumbnail = async full => {
-  const small = sharp(full).resize(within(THUMBNAIL.side));
-  let thumbnail;
-  for (const quality of THUMBNAIL.qualities) {
-    thumbnail = await small.jpeg({ quality }).toBuffer();
-    if (thumbnail.length <= THUMBNAIL.bytes) break;
-  }
-  return thumbnail;
+/**
+ * `{ full, thumbnail }` as JPEG: upright, resized and with no metadata. Photos are encoded one at a time, each by a
+ * process that then ends. Inside the server, the memory that a few large ones take would never be given back.
+ */
+export const renderPhoto = async file => {
+  const { stdout } = await inTurn(
+    run,
+    process.execPath,
+    [ENCODER, file],
+    OPTIONS,
+  );
+  const { refusal, ...images } = deserialize(stdout);
+  if (refusal) throw new ApiError(STATUS[refusal], refusal);
+  return images;
 };
-
-const render = async file => {
-  // Cheap cameras write JPEGs that raise warnings and look fine. sharp writes no metadata unless asked to.
-  const full = await sharp(file, { autoOrient: true, failOn: 'error' })
-    .resize(within(PHOTO.maxSide))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: QUALITY })
-    .toBuffer();
-  return { full, thumbnail: await renderThumbnail(full) };
-};
-
-/** `{ full, thumbnail }` as JPEG: upright, resized and with no metadata. */
-export const renderPhoto = file => inTurn(render, file);

@@ -6,6 +6,7 @@ import { object, string } from '../platform/http/schemas.js';
 import { storedPath } from './files.js';
 import { findServable } from './queries.js';
 import { receiveFile } from './receive.js';
+import { storePhoto } from './upload.js';
 
 // A photo never changes, so a phone keeps it. A proxy may not: it would go on serving one that was hidden.
 const KEPT_BY_THE_PHONE = 'private, max-age=31536000, immutable';
@@ -35,8 +36,6 @@ export const mediaRoutes = async (app, { context }) => {
     },
     async (request, reply) => {
       const file = await receiveFile(request);
-      // sharp is slow to load and large, and most processes never need it.
-      const { storePhoto } = await import('./upload.js');
       reply.code(201);
       return storePhoto(context, { userId: request.user.id, file });
     },

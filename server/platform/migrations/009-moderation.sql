@@ -23,7 +23,8 @@ CREATE TABLE moderator_actions (
   moderator_id BIGINT REFERENCES users ON DELETE SET NULL,
   action TEXT NOT NULL,
   target_type TEXT NOT NULL,
-  target_id BIGINT NOT NULL,
+  -- Null for a profile, which author_id names only for as long as the account exists.
+  target_id BIGINT,
   author_id BIGINT REFERENCES users ON DELETE SET NULL,
   report_id BIGINT REFERENCES reports ON DELETE SET NULL,
   created_at BIGINT NOT NULL
