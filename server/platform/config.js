@@ -1,5 +1,10 @@
 import path from 'node:path';
 
+const SIPA_URL =
+  'https://sipa.agricultura.gob.ec/descargas/base-estadistica/modulo_economico';
+const PINK_SHEET_PAGE_URL =
+  'https://www.worldbank.org/en/research/commodity-markets';
+
 const oneOf = (name, value, allowed) => {
   if (allowed.includes(value)) return value;
   throw new Error(`${name} must be ${allowed.join(' or ')}, not "${value}"`);
@@ -31,6 +36,8 @@ export const readConfig = (env = process.env) => {
       'off',
       'daily',
     ]),
+    sipaUrl: (env.SIPA_URL || SIPA_URL).replace(/\/$/, ''),
+    pinkSheetPageUrl: env.PINK_SHEET_PAGE_URL || PINK_SHEET_PAGE_URL,
     trustProxy: readTrustProxy(env.TRUST_PROXY || 'off'),
     logLevel: oneOf('LOG_LEVEL', env.LOG_LEVEL || 'warn', [
       'silent',

@@ -1,0 +1,69 @@
+import { keyOf, Refusal } from './cells.js';
+import { readEntries } from './entries.js';
+import { seriesId } from './places.js';
+
+const MAX_PRICES = 1_500_000;
+const MAX_LISTED = 1000;
+const PROGRESS_ROWS = 50_000;
+
+const getOrAdd = (map, key, create) =>
+  map.get(key) ?? map.set(key, create()).get(key);
+
+// A name that Feria does not know keeps its accents if any month's spelling has them, whatever the order of rows.
+export const betterSpelling = (a, b) => (a > b ? a : b);
+
+/**
+ * Reads a file into memory, with no use of the database. `crops` maps a crop's id to its series by id, each with the
+ * `rows` that the file has for it; the rest tells what was left out.
+ */
+export const collectPrices = async (file, { today, onProgress }) => {
+  const crops = new Map();
+  const refused = { count: 0, listed: [] };
+  const unknown = new Map();
+  const skipped = { notCrop: 0, noPrice: 0, unknown: 0 };
+  let entries = 0;
+  let prices = 0;
+
+  const addPrice = (entry, sheet, line) => {
+    const { cropIds, publisher, where, date, price, packed } = entry;
+    if (++prices > MAX_PRICES)
+      throw new Error(`it has over ${MAX_PRICES} prices: split it by year`);
+    const { pack, packKg } = packed;
+    const row = { date, price, pack, packKg, sheet, line };
+    for (const cropId of cropIds) {
+      const identity = { cropId, publisher, ...where };
+      const id = seriesId(identity);
+      const series = getOrAdd(
+        getOrAdd(crops, cropId, () => new Map()),
+        id,
+        // A world price serves several varieties, but is one row in the report.
+        () => ({ id, ...identity, rows: [], isCopy: cropId !== cropIds[0] }),
+      );
+      series.place = betterSpelling(series.place, where.place);
+      series.rows.push(row);
+    }
+  };
+
+  const addUnknown = (name, sheet, line) => {
+    skipped.unknown += 1;
+    if (!unknown.has(keyOf(name)) && unknown.size >= MAX_LISTED) return;
+    const first = () => ({ name, sheet, line, count: 0 });
+    getOrAdd(unknown, keyOf(name), first).count += 1;
+  };
+
+  const addRefusal = ({ reason }, sheet, line) => {
+    if (++refused.count <= MAX_LISTED)
+      refused.listed.push({ sheet, line, reason });
+  };
+
+  const onEntry = (entry, sheet, line) => {
+    if (++entries % PROGRESS_ROWS === 0) onProgress(`${entries} rows read`);
+    if (entry instanceof Refusal) addRefusal(entry, sheet, line);
+    else if (entry.skipped) skipped[entry.skipped] += 1;
+    else if (entry.unknown) addUnknown(entry.unknown, sheet, line);
+    else addPrice(entry, sheet, line);
+  };
+
+  const sheets = await readEntries(file, { today, onEntry });
+  return { crops, sheets, refused, skipped, unknown: [...unknown.values()] };
+};

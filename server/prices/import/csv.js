@@ -1,0 +1,72 @@
+import { createReadStream } from 'node:fs';
+import { pipeline, Readable } from 'node:stream';
+import { parse } from 'csv-parse';
+import { isNote } from './cells.js';
+
+const BATCH_ROWS = 2000;
+const MAX_ROW_BYTES = 64 * 1024;
+
+const CAUSES = {
+  ERR_ENCODING_INVALID_ENCODED_DATA: () =>
+    'it is not UTF-8 text, or is cut off inside a letter: save it as CSV UTF-8',
+  CSV_QUOTE_NOT_CLOSED: () =>
+    'it ends inside a quoted cell: it is cut off, or a quotation mark is unpaired',
+  CSV_MAX_RECORD_SIZE: ({ lines }) =>
+    `line ${lines} is longer than ${MAX_ROW_BYTES / 1024} KB, or a quotation mark before it is unpaired`,
+};
+
+// Decimal commas can be as many as the separators around them, so a comma wins only by a wide margin.
+const separatorOf = head => {
+  const count = mark => head.filter(byte => byte === mark.charCodeAt(0)).length;
+  return ['\t', ';', '|'].find(mark => count(mark) > count(',') / 2) ?? ',';
+};
+
+const LINE_BREAKS = /\r\n|\n|\r/g;
+
+const linesIn = cells =>
+  cells.reduce((sum, cell) => sum + (cell.match(LINE_BREAKS)?.length ?? 0), 1);
+
+const readRecords = (file, head) =>
+  pipeline(
+    Readable.toWeb(createReadStream(file)).pipeThrough(
+      new TextDecoderStream('utf-8', { fatal: true }),
+    ),
+    parse({
+      delimiter: separatorOf(head),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      max_record_size: MAX_ROW_BYTES,
+    }),
+    // A failure also ends the iteration, which is where it is handled.
+    () => {},
+  );
+
+const refuseCutOff = (last, previous) => {
+  if (previous?.cells.length > last.cells.length && !isNote(last.cells))
+    throw new Error(
+      `it is cut off: line ${last.line} ends after ${last.cells.length} of ${previous.cells.length} cells`,
+    );
+};
+
+/** Yields `{ sheet: null, rows }` in batches. `head` and `tail` are the file's first and last bytes. */
+export async function* readCsv(file, { head, tail }) {
+  let rows = [];
+  let line = 1;
+  let previous, last;
+  try {
+    for await (const record of readRecords(file, head)) {
+      previous = last;
+      last = { line, cells: record.map(cell => cell.trim()) };
+      line += linesIn(record);
+      if (rows.push(last) < BATCH_ROWS) continue;
+      yield { sheet: null, rows };
+      rows = [];
+    }
+  } catch (error) {
+    throw CAUSES[error.code] ? new Error(CAUSES[error.code](error)) : error;
+  }
+  yield { sheet: null, rows };
+  if (last && !/\s/.test(tail.toString())) refuseCutOff(last, previous);
+}
