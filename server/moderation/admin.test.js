@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toIso } from '@feria/domain/time';
-import { CACAO_ORDER } from '../orders/testOrders.js';
+import { CACAO_ORDER, postOrder } from '../orders/testOrders.js';
 import { PASSWORD } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { startModeratedServer } from '../testing/reported.js';
@@ -67,6 +67,16 @@ test('hiding takes an order or post and its photos out of sight, until it is und
       [false, true, false],
     );
   }
+});
+
+test("a leaving user's order cannot be brought back, whichever comes first", async t => {
+  const { server, ana, moderator } = await startModeratedServer(t);
+  const { id } = await postOrder(ana);
+  const unhide = () => moderator.delete(`/admin/orders/${id}/hidden`);
+  await moderator.put(`/admin/orders/${id}/hidden`);
+  await Promise.all([askToLeave(ana), unhide()]);
+  assert.equal((await unhide()).status, 404);
+  assert.deepEqual((await server.guest.get('/orders')).body.items, []);
 });
 
 test('a hidden comment leaves its thread, and the record says who hid it and when', async t => {

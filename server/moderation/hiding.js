@@ -1,3 +1,4 @@
+import { lockAccount } from '../accounts/queries.js';
 import {
   hideComment,
   hidePost,
@@ -31,5 +32,8 @@ export const changeVisibility = async ({ tx, now, record }, target, action) => {
 export const setVisibility = (context, moderator, target, action) =>
   actAs(context, moderator, async act => {
     await lockItem(act.tx, target);
-    found(await changeVisibility(act, target, action));
+    const { authorId } = found(await changeVisibility(act, target, action));
+    // What a leaving user published must stay out of sight. Only their comments remain.
+    if (target.targetType !== 'comment')
+      found(await lockAccount(act.tx, authorId));
   });
