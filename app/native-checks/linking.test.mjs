@@ -58,6 +58,16 @@ test('a platform’s Firebase file links Firebase on that platform alone', () =>
     assert.deepEqual(dependencies[name].platforms, { android: null });
 });
 
+test('crash reports look for Crashlytics under its real native name', () => {
+  const [name] = captures(
+    read('src/services/crashReports.js'),
+    /Registry\.get\('(\w+)'/g,
+  );
+  assertExists(
+    `../node_modules/@react-native-firebase/crashlytics/specs/${name}.ts`,
+  );
+});
+
 test('codegen writes the native interfaces for both platforms', () => {
   const output = path.join(scratch, 'codegen');
   reactNative('codegen', '--platform', 'all', '--outputPath', output);

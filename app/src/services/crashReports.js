@@ -1,4 +1,5 @@
 /* global ErrorUtils */
+import { TurboModuleRegistry } from 'react-native';
 
 const PRIVATE_TEXT = [
   /[^\s@"'<>]+@[^\s@"'<>]+/g, // emails
@@ -22,23 +23,19 @@ const withoutPrivateData = thrown => {
   return error;
 };
 
-// Firebase is linked only into builds that have its config file, and throws in the others.
+// Firebase is linked only into builds that have its config file, and importing it throws in the others.
 const connect = () => {
-  try {
-    if (require('@react-native-firebase/app').getApps().length === 0)
-      return null;
-    const sdk = require('@react-native-firebase/crashlytics');
-    const crashlytics = sdk.getCrashlytics();
-    return error => sdk.recordError(crashlytics, error);
-  } catch {
-    return null;
-  }
+  if (!TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) return null;
+  if (require('@react-native-firebase/app').getApps().length === 0) return null;
+  const sdk = require('@react-native-firebase/crashlytics');
+  const crashlytics = sdk.getCrashlytics();
+  return error => sdk.recordError(crashlytics, error);
 };
 
 let record = null;
 
 export const startCrashReports = () => {
-  record ??= connect();
+  record = connect();
   if (!record) return;
   // Crashlytics has just installed its handler for uncaught errors. It too gets only scrubbed ones.
   const sendUncaught = ErrorUtils.getGlobalHandler();

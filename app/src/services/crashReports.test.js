@@ -9,10 +9,15 @@ const PRIVATE = [
   '"lng":-79',
 ];
 
-const start = ({ apps }) => {
+const start = ({ isLinked = true, apps = [{}] } = {}) => {
   const sent = [];
   jest.resetModules();
-  jest.doMock('@react-native-firebase/app', () => ({ getApps: apps }));
+  if (isLinked)
+    require('react-native').NativeModules.NativeRNFBTurboCrashlytics = {};
+  jest.doMock('@react-native-firebase/app', () => {
+    if (!isLinked) throw new Error('The native module is missing');
+    return { getApps: () => apps };
+  });
   jest.doMock('@react-native-firebase/crashlytics', () => ({
     getCrashlytics: () => ErrorUtils.setGlobalHandler(e => sent.push(e)),
     recordError: (_crashlytics, error) => sent.push(error),
@@ -23,16 +28,16 @@ const start = ({ apps }) => {
 };
 
 test.each([
-  ['has no config', () => []],
-  ['is not linked', () => require('a-missing-native-module')],
-])('nothing happens when Firebase %s', (_state, apps) => {
-  const { sent, reportError } = start({ apps });
+  ['has no config', { apps: [] }],
+  ['is not linked', { isLinked: false }],
+])('nothing happens when Firebase %s', (_state, firebase) => {
+  const { sent, reportError } = start(firebase);
   reportError(new Error('broken'));
   expect(sent).toEqual([]);
 });
 
 test.each(PRIVATE)('no report carries %s', secret => {
-  const { sent, reportError } = start({ apps: () => [{}] });
+  const { sent, reportError } = start();
   const error = new TypeError(`Cannot save ${secret} now`);
   error.config = { headers: { authorization: secret } };
 
