@@ -35,6 +35,7 @@ const build = (platform, folder) => {
     inPackage('react-native', 'cli.js'),
     ...`bundle --platform ${platform} --entry-file index.js`.split(' '),
     ...['--dev', 'false', '--minify', 'false', '--bundle-output', bundle],
+    ...['--assets-dest', folder],
   ]);
   run(inPackage('hermes-compiler', `hermesc/${HERMESC}`), [
     '-O',
