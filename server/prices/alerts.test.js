@@ -4,7 +4,7 @@ import { DAY } from '@feria/domain/time';
 import { insertion, sql } from '../platform/sql.js';
 import { startTestServer } from '../testing/testServer.js';
 import { sendPriceAlerts } from './alerts.js';
-import { importPrices } from './testPrices.js';
+import { importPrices } from '../testing/prices.js';
 
 const [GUAYAS, LOS_RIOS] = ['09', '12'];
 

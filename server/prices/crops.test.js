@@ -6,7 +6,7 @@ import { PROVINCES } from '@feria/domain/places';
 import { startTestServer } from '../testing/testServer.js';
 import { CROPS } from './catalogue.js';
 import { referenceFor } from './reference.js';
-import { importPrices } from './testPrices.js';
+import { importPrices } from '../testing/prices.js';
 
 const [GUAYAS, LOS_RIOS, LOJA] = ['09', '12', '11'];
 
