@@ -13,7 +13,7 @@ export const TARGET_TYPES = Object.keys(TARGETS);
 export const findTarget = (db, { targetType, targetId }, viewer) => {
   const { table, authorId, title } = TARGETS[targetType];
   return db.get(sql`
-    SELECT u.id AS author_id, ${title} AS title FROM ${table} t JOIN users u ON u.id = ${authorId}
+    SELECT u.id AS author_id, ${title} AS title, t.comment_count FROM ${table} t JOIN users u ON u.id = ${authorId}
     WHERE ${allOf([
       sql`t.id = ${targetId} AND u.deletion_requested_at IS NULL`,
       seenBy(viewer, { status: sql`t.status`, authorId }),

@@ -1,5 +1,6 @@
 import {
   idParams,
+  integer,
   noContent,
   object,
   pageOf,
@@ -18,7 +19,7 @@ export const commentRoutes = async (app, { context }) => {
     schema: {
       summary: 'List the comments on an order or a post, newest first',
       querystring: object({ ...commentTarget, ...pageQuery }, TARGET_FIELDS),
-      response: { 200: pageOf(commentSchema) },
+      response: { 200: pageOf(commentSchema, { total: integer }) },
     },
     handler: ({ user, query }) => readComments(context, user, query),
   });

@@ -29,10 +29,13 @@ const presentComment = (row, { viewer, now }) => ({
 
 export const readComments = async ({ db, clock }, viewer, query) => {
   const [before] = readCursor(query.cursor);
-  found(await findTarget(db, query, viewer));
+  const target = found(await findTarget(db, query, viewer));
   const rows = await listComments(db, { ...query, before });
   const now = clock.now();
-  return toPage(rows, query.limit, row => presentComment(row, { viewer, now }));
+  return {
+    ...toPage(rows, query.limit, row => presentComment(row, { viewer, now })),
+    total: target.commentCount,
+  };
 };
 
 const addComment = async (tx, { userId, now }, { text, ...target }) => {

@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { likesSlice } from './likes';
 import { offlineCache, withRestoredAnswers } from './offlineCache';
 import { sessionSlice } from './session';
 import { resumeSession, sessionEffects } from './sessionEffects';
@@ -25,6 +26,7 @@ export const openStore = async () => {
       settings: persisted(settingsSlice),
       drafts: persisted(draftsSlice),
       connection: connectionSlice.reducer,
+      likes: likesSlice.reducer,
       [api.reducerPath]: withRestoredAnswers(api.reducer),
     },
     middleware: defaults =>

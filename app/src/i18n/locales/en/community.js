@@ -1,1 +1,84 @@
-export default {};
+export default {
+  tagline: 'Farm prices and direct deals',
+  tabsLabel: 'What to see',
+  tabs: { all: 'All', orders: 'Orders', posts: 'Posts', news: 'News' },
+  empty: {
+    all: {
+      title: 'Nothing here yet',
+      text: 'Tap + to post your harvest, or see what your crop is fetching.',
+    },
+    orders: {
+      title: 'No orders yet',
+      text: 'Tap + to sell, buy, rent out or offer work.',
+    },
+    posts: {
+      title: 'No posts yet',
+      text: 'Tap + to share a photo, a tip or a question.',
+    },
+    news: {
+      title: 'No news yet',
+      text: 'What press accounts publish will show here.',
+    },
+  },
+  seePrices: 'See prices',
+  create: {
+    label: 'Create',
+    title: 'What do you want to create?',
+    order: { title: 'An order', text: 'Sell, buy, rent out or offer work' },
+    post: { title: 'A post', text: 'Share a photo, a tip or a question' },
+  },
+  post: 'Post',
+  news: 'News',
+  hidden: 'Hidden',
+  hiddenNotice: 'A moderator hid this post. Other people cannot see it.',
+  photos: '{{count}} photos',
+  seeCrop: 'See prices and orders',
+  likes_zero: 'Like',
+  likes_one: '{{count}} like',
+  likes_other: '{{count}} likes',
+  commentCount_zero: 'Comment',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  characters: '{{used}} of {{limit}} characters',
+  comments: {
+    title_zero: 'Comments',
+    title_one: 'Comments · {{count}}',
+    title_other: 'Comments · {{count}}',
+    none: 'Nobody has commented yet.',
+    earlier: 'See earlier comments',
+    yours: 'Your comment',
+    send: 'Send comment',
+    signIn: 'Sign in to comment',
+  },
+  delete: {
+    post: {
+      label: 'Delete the post',
+      title: 'Delete the post?',
+      text: 'Its photos, comments and likes go with it. This cannot be undone.',
+    },
+    comment: {
+      label: 'Delete my comment',
+      title: 'Delete your comment?',
+      text: 'This cannot be undone.',
+    },
+  },
+  report: { post: 'Report the post', comment: 'Report the comment' },
+  form: {
+    title: 'New post',
+    text: 'What do you want to share?',
+    placeholder: 'How your harvest is going, a tip, a question…',
+    crop: 'Crop',
+    cropHint: 'Your post will also show beside its price.',
+    isNews: 'Publish as news',
+    isNewsHint: "It shows in News and on your followers' dashboards.",
+    submit: 'Publish',
+  },
+  cropPosts: {
+    title: 'News and posts',
+    none: 'Nobody has posted about this crop yet.',
+  },
+  followedNews: {
+    title: 'News from those you follow',
+    none: 'News from the press accounts you follow will show here. Find them on Home, under News.',
+  },
+};

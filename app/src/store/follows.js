@@ -1,0 +1,14 @@
+import { api } from './api';
+import { FOLLOWED_NEWS } from './posts';
+
+export const { useSetFollowMutation } = api.injectEndpoints({
+  endpoints: build => ({
+    setFollow: build.mutation({
+      query: ({ username, isFollowed }) => ({
+        url: `/users/${username}/follow`,
+        method: isFollowed ? 'PUT' : 'DELETE',
+      }),
+      invalidatesTags: ['Profile', FOLLOWED_NEWS],
+    }),
+  }),
+});
