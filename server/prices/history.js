@@ -46,8 +46,7 @@ export const priceHistory = async (
     ? found(allSeries.find(({ id }) => id === seriesId))
     : book.headlineOf(cropId, province);
   return {
-    unit: crop.unit,
-    kgPerUnit: crop.kgPerUnit,
+    ...crop,
     ...(series ? await historyOf(db, { crop, series, range }) : NO_HISTORY),
     allSeries,
   };

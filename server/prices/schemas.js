@@ -71,6 +71,8 @@ export const cropListSchema = pageOf(cropSchema, {
 });
 
 export const historySchema = object({
+  nameEs: string,
+  nameEn: string,
   ...unitFields,
   series: nullable(object(seriesFields)),
   points: arrayOf(object({ date, price: number })),

@@ -1,3 +1,43 @@
-const CropField = () => null;
+import { useTranslation } from 'react-i18next';
+import SearchField from '../../components/form/SearchField';
+import Loaded from '../../components/Loaded';
+import { useCrops, useCropSearch } from '../../hooks/useCrops';
+import { useCropsQuery } from '../../store/crops';
+
+/** Chooses a crop's id, in the form's `cropId` unless it is given a `value` of its own. */
+const CropField = ({ label, optional, ...binding }) => {
+  const { t } = useTranslation();
+  const query = useCropsQuery(undefined, { refetchOnMountOrArgChange: false });
+  const { crops, nameOf } = useCrops();
+  const searchCrops = useCropSearch(crops);
+
+  const search = text => [
+    ...(optional && text === ''
+      ? [{ value: '', label: t('prices.noCrop') }]
+      : []),
+    ...searchCrops(text).map(crop => ({
+      value: crop.id,
+      label: nameOf(crop.id),
+      detail: t(`prices.categories.${crop.category}`),
+    })),
+  ];
+
+  return (
+    <Loaded query={query}>
+      {() => (
+        <SearchField
+          name={'value' in binding ? undefined : 'cropId'}
+          label={label ?? t('prices.crop')}
+          optional={optional}
+          placeholder={t('prices.search')}
+          searchLabel={t('prices.search')}
+          textOf={nameOf}
+          search={search}
+          {...binding}
+        />
+      )}
+    </Loaded>
+  );
+};
 
 export default CropField;

@@ -1,1 +1,127 @@
-export default {};
+export default {
+  crop: 'Cultivo',
+  noCrop: 'Ningún cultivo en especial',
+  search: 'Buscar cultivo',
+  referenceOnly: 'Solo de referencia',
+  dataUntil: 'datos hasta {{period}}',
+  outdated: 'Puede estar desactualizado',
+  yourProvince: 'Tu provincia',
+  wholeCountry: 'Todo el país',
+  searchProvince: 'Buscar provincia',
+  noMatch: 'No encontramos «{{text}}»',
+  noMatchHint: 'Prueba con otro nombre, o solo con las primeras letras.',
+  seeAllCrops: 'Ver los cultivos',
+  noPrices: 'Todavía no hay precios',
+  noPricesHint: 'Aparecerán aquí cuando se publiquen.',
+  seeMore: 'Ver {{count}} más',
+  category: 'Tipo de cultivo',
+  categories: {
+    all: 'Todos',
+    cacao_coffee: 'Cacao y café',
+    bananas: 'Banano y plátano',
+    grains: 'Granos',
+    tubers: 'Tubérculos',
+    vegetables: 'Hortalizas',
+    fruits: 'Frutas',
+    industrial: 'Industriales',
+  },
+  sections: {
+    local: 'En {{province}}',
+    national: 'En el país',
+    abroad: 'Solo con precio de otros países',
+  },
+  notices: {
+    unchosen: 'Mira primero los precios de tu provincia.',
+    unpriced:
+      'No hay precios recientes de {{province}}. Estos son de otros lugares.',
+    loading: 'Buscando los precios de {{province}}…',
+    behind:
+      'Los precios de {{province}} se cargarán cuando haya señal. Mientras tanto, fíjate de qué lugar es cada uno.',
+    outdated: 'Los datos con este reloj pueden estar desactualizados.',
+  },
+  levels: { farm_gate: 'Productor', wholesale: 'Mayorista', world: 'Mundial' },
+  levelHints: {
+    farm_gate: 'Es el promedio que recibieron los productores.',
+    wholesale:
+      'Es el promedio en el mercado mayorista. En finca se suele pagar menos.',
+    world:
+      'Es una cotización de comercio internacional, no un precio en finca.',
+  },
+  publishers: { mag: 'SIPA', world_bank: 'Banco Mundial', fao: 'FAO' },
+  publisherNames: {
+    mag: 'SIPA, Ministerio de Agricultura del Ecuador',
+    world_bank: 'Banco Mundial',
+    fao: 'FAO, Naciones Unidas',
+  },
+  units: { kg: 'kg', quintal: 'quintal', t: 't', caja: 'caja' },
+  per: {
+    kg: 'por kilo',
+    quintal: 'por quintal',
+    t: 'por tonelada',
+    caja: 'por caja',
+  },
+  reference: {
+    national: 'Referencia oficial',
+    international: 'Referencia internacional',
+  },
+  spoken: {
+    price: '{{price}} {{per}}',
+    up: 'Subió {{percent}} por ciento',
+    down: 'Bajó {{percent}} por ciento',
+    flat: 'Sin cambio',
+  },
+  against: '{{period}}, frente a {{previous}}',
+  noPrevious: '{{period}}, sin un precio anterior para comparar',
+  pack: '{{pack}} de {{kg}} kg ({{pounds}} lb)',
+  range: 'Período del gráfico',
+  ranges: { '1M': '1M', '6M': '6M', '1Y': '1A', '5Y': '5A' },
+  spokenRanges: {
+    '1M': '1 mes',
+    '6M': '6 meses',
+    '1Y': '1 año',
+    '5Y': '5 años',
+  },
+  statistics: { min: 'Mínimo', average: 'Promedio', max: 'Máximo' },
+  chart: {
+    summary:
+      'Gráfico de {{count}} precios: de {{first}} a {{last}}. El más bajo fue {{lowest}} y el más alto, {{highest}}.',
+    point: '{{price}} en {{period}}',
+    onePoint: 'En este período hay un solo precio: {{point}}.',
+    short: 'Solo tenemos precios desde {{period}}.',
+    gaps: 'Donde la línea es punteada no hay dato.',
+  },
+  places: {
+    inEcuador: 'En otros lugares',
+    abroad: 'Fuera del Ecuador',
+    world: 'Precio mundial',
+    notFarmGate: 'no es precio en finca',
+  },
+  varieties: 'Otras variedades',
+  about: {
+    title: 'De dónde sale este precio',
+    printed: 'Así se publicó para {{period}}',
+    source: 'Fuente: {{publisher}}.',
+    advice:
+      'Úsalo solo de referencia: tu precio depende de la calidad, el volumen y el día.',
+  },
+  watch: {
+    start: 'Seguir este cultivo',
+    edit: 'Sigues este cultivo',
+    follow: 'Seguir',
+    stop: 'Dejar de seguir',
+    explanation: 'Verás este precio en tu Panel: {{where}}.',
+    alert: 'Avísame si sube o baja al menos',
+    noAlert: 'Sin aviso',
+    percent: '{{percent}} %',
+    otherPercent: 'O escribe otro porcentaje',
+    alertHint:
+      'Te avisamos cuando se publica un precio nuevo, casi siempre una vez al mes.',
+    alertFrom: 'Aviso desde {{percent}} %',
+    saved: 'Listo. Lo verás en tu Panel.',
+    stopped: 'Ya no sigues este cultivo.',
+    section: 'Cultivos que sigues',
+    none: 'Sigue tus cultivos',
+    noneHint:
+      'Abre uno en Precios y toca la estrella para ver aquí cómo cambia.',
+  },
+};

@@ -1,0 +1,39 @@
+import { createCropSearch, cropName } from '@feria/domain/cropSearch';
+import { fold } from '@feria/domain/text';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useCropsQuery } from '../store/crops';
+import { useFormat } from './useFormat';
+
+const NONE = [];
+
+const ONLY_THE_CROPS = {
+  refetchOnMountOrArgChange: false,
+  selectFromResult: ({ data }) => ({ items: data?.items ?? NONE }),
+};
+
+// Made once for all the cards that ask.
+const catalogueOf = weakMapMemoize((items, language) => {
+  const byId = new Map(items.map(crop => [crop.id, crop]));
+  return {
+    crops: items
+      .map(crop => ({ crop, key: fold(cropName(crop, language)) }))
+      .sort((a, b) => (a.key < b.key ? -1 : 1))
+      .map(({ crop }) => crop),
+    cropById: id => byId.get(id),
+    nameOf: id => (byId.has(id) ? cropName(byId.get(id), language) : ''),
+  };
+});
+
+/** `{ crops, cropById(id), nameOf(id) }`, by name. Until the list has loaded there are no crops and names are ''. */
+export const useCrops = () =>
+  catalogueOf(
+    useCropsQuery(undefined, ONLY_THE_CROPS).items,
+    useFormat().language,
+  );
+
+/** Returns `search(text)` over `crops`. */
+export const useCropSearch = crops => {
+  const { language } = useFormat();
+  return useMemo(() => createCropSearch(crops, language), [crops, language]);
+};

@@ -1,0 +1,29 @@
+import { cropName } from '@feria/domain/cropSearch';
+import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '../../hooks/useFormat';
+import PriceLine from './PriceLine';
+import { useSeriesText } from './useSeriesText';
+
+/** A listed crop with its headline price. It opens the very series that it shows. */
+const CropLine = ({ crop, ...props }) => {
+  const navigation = useNavigation();
+  const { language } = useFormat();
+  const text = useSeriesText();
+  return (
+    <PriceLine
+      title={cropName(crop, language)}
+      detail={text.where(crop)}
+      series={crop}
+      unit={crop.unit}
+      onPress={() =>
+        navigation.push('Crop', {
+          cropId: crop.id,
+          seriesId: crop.sourceSeries,
+        })
+      }
+      {...props}
+    />
+  );
+};
+
+export default CropLine;

@@ -1,0 +1,21 @@
+/** The server names places in Spanish. These are the ones that read differently in English. */
+export const ENGLISH_PLACES = {
+  'Bodegas de Cuenca': 'Cuenca warehouses',
+  'Bodegas de Guayaquil': 'Guayaquil warehouses',
+  'Bodegas de Quito': 'Quito warehouses',
+  Brasil: 'Brazil',
+  'Colombo, Calcuta y Mombasa': 'Colombo, Kolkata and Mombasa',
+  España: 'Spain',
+  'Estados Unidos': 'United States',
+  Europa: 'Europe',
+  México: 'Mexico',
+  'Nueva York y El Havre': 'New York and Le Havre',
+  'Nueva York y Hamburgo': 'New York and Hamburg',
+  'Nueva York y Londres': 'New York and London',
+  Panamá: 'Panama',
+  Perú: 'Peru',
+  'República Dominicana': 'Dominican Republic',
+  Róterdam: 'Rotterdam',
+  Singapur: 'Singapore',
+  Tailandia: 'Thailand',
+};
