@@ -1,3 +1,51 @@
-const Comments = () => null;
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Loaded from '../../components/Loaded';
+import MoreItems from '../../components/MoreItems';
+import Text from '../../components/Text';
+import { useItems } from '../../hooks/useItems';
+import { useUser } from '../../hooks/useUser';
+import { askToSignIn } from '../../navigation/signIn';
+import { useCommentsInfiniteQuery } from '../../store/comments';
+import CommentForm from './CommentForm';
+import CommentRow from './CommentRow';
+
+/** The conversation under an order or a post: the latest comments in the order they were written, then her field. */
+const Comments = ({ targetType, targetId, canComment }) => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const target = { targetType, targetId };
+  const query = useCommentsInfiniteQuery(target);
+  const comments = [...useItems(query)].reverse();
+  const count = query.currentData?.pages[0].total ?? 0;
+
+  return (
+    <Card title={t('community.comments.title', { count })}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            {count === 0 && (
+              <Text color="soft">{t('community.comments.none')}</Text>
+            )}
+            <MoreItems query={query} label={t('community.comments.earlier')} />
+            {comments.map(comment => (
+              <CommentRow key={comment.id} comment={comment} />
+            ))}
+          </>
+        )}
+      </Loaded>
+      {canComment && user && <CommentForm target={target} />}
+      {canComment && !user && (
+        <Button
+          small
+          kind="secondary"
+          label={t('community.comments.signIn')}
+          onPress={() => askToSignIn()}
+        />
+      )}
+    </Card>
+  );
+};
 
 export default Comments;
