@@ -14,6 +14,7 @@ const looksOf = colors => ({
 /** `kind` is primary (one a screen), secondary, danger or quiet. With `grow`, buttons in a wrapping Row share it. */
 const Button = ({
   label,
+  spokenLabel = label,
   icon,
   kind = 'primary',
   small,
@@ -26,7 +27,7 @@ const Button = ({
   const { fill, ink } = looksOf(useColors())[kind];
   return (
     <Touchable
-      label={label}
+      label={spokenLabel}
       aria-busy={busy}
       onPress={() => !busy && onPress()}
       style={[

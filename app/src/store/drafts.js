@@ -1,15 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from './session';
 
-const EMPTY = { ownerId: null, byKey: {} };
+const EMPTY = { ownerId: null, byKey: {}, lastContact: null };
 
-/** Unsent forms. They outlast an expired session, but not a sign-out or another user's sign-in. */
+/** Unsent forms, and the phone and canton of the last order. They outlast an expired session, but not a sign-out or another user's sign-in. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: EMPTY,
   reducers: {
     draftSaved: (drafts, { payload: { key, draft } }) => {
       drafts.byKey[key] = draft;
+    },
+    contactUsed: (drafts, { payload: { contactPhone, province, canton } }) => {
+      drafts.lastContact = { contactPhone, province, canton };
     },
     draftDropped: (drafts, { payload: key }) => {
       delete drafts.byKey[key];
@@ -23,8 +26,11 @@ export const draftsSlice = createSlice({
       .addCase(signedOut, (drafts, { payload }) =>
         payload?.hasExpired ? drafts : EMPTY,
       ),
-  selectors: { selectDraft: (drafts, key) => drafts.byKey[key] },
+  selectors: {
+    selectLastContact: drafts => drafts.lastContact,
+    selectDraft: (drafts, key) => drafts.byKey[key],
+  },
 });
 
-export const { draftDropped, draftSaved } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { contactUsed, draftDropped, draftSaved } = draftsSlice.actions;
+export const { selectDraft, selectLastContact } = draftsSlice.selectors;

@@ -6,6 +6,7 @@ import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
 import { likesSlice } from './likes';
 import { offlineCache, withRestoredAnswers } from './offlineCache';
+import { positionSlice } from './position';
 import { sessionSlice } from './session';
 import { resumeSession, sessionEffects } from './sessionEffects';
 import { settingsSlice } from './settings';
@@ -27,6 +28,7 @@ export const openStore = async () => {
       drafts: persisted(draftsSlice),
       connection: connectionSlice.reducer,
       likes: likesSlice.reducer,
+      position: positionSlice.reducer,
       [api.reducerPath]: withRestoredAnswers(api.reducer),
     },
     middleware: defaults =>

@@ -1,0 +1,90 @@
+import { KIND_FILTERS } from '@feria/domain/orderKinds';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Chips from '../../components/Chips';
+import ChoiceSheet from '../../components/ChoiceSheet';
+import Column from '../../components/Column';
+import Row from '../../components/Row';
+import { useLocate } from '../../hooks/usePosition';
+import { dotted } from './useOrderWords';
+import { usePlaceChoices } from './usePlaceChoices';
+
+/** The kind chips, the place, and the sort, which without a position is the offer to find one. */
+const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
+  const { t } = useTranslation();
+  const places = usePlaceChoices();
+  const [locate, isLocating] = useLocate();
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+
+  const kinds = KIND_FILTERS.map(kind => ({
+    value: kind,
+    label: t(`market.kindFilters.${kind}`),
+  }));
+  const radius =
+    position &&
+    filters.radiusKm &&
+    t('market.filters.within', { km: filters.radiusKm });
+  const place = dotted(
+    (filters.place || !radius) && places.textOf(filters.place),
+    radius,
+  );
+  const findNearby = async () =>
+    (await locate()) ? onSort('nearest') : setIsChoosingPlace(true);
+
+  const sortButton = position
+    ? {
+        icon: 'swap-vertical',
+        label: t(`market.sort.${sort}`),
+        spokenLabel: t('market.sort.label', {
+          current: t(`market.sort.${sort}`),
+        }),
+        onPress: () => onSort(sort === 'nearest' ? 'newest' : 'nearest'),
+      }
+    : {
+        icon: 'navigate',
+        label: t('market.location.ask'),
+        busy: isLocating,
+        onPress: findNearby,
+      };
+
+  return (
+    <Column>
+      <Chips
+        scroll
+        label={t('market.kind')}
+        options={[{ value: '', label: t('market.allKinds') }, ...kinds]}
+        value={filters.kind}
+        onChange={kind => onChange({ kind })}
+      />
+      <Row wrap spread style={styles.line}>
+        <Button
+          small
+          kind="quiet"
+          icon="location"
+          label={place}
+          spokenLabel={`${t('market.filters.place')}: ${place}`}
+          onPress={() => setIsChoosingPlace(true)}
+        />
+        {onSort && <Button small kind="quiet" {...sortButton} />}
+      </Row>
+      {isChoosingPlace && (
+        <ChoiceSheet
+          title={t('market.filters.place')}
+          search={places.search}
+          value={filters.place}
+          onChoose={code => onChange({ place: code })}
+          onClose={() => setIsChoosingPlace(false)}
+        />
+      )}
+    </Column>
+  );
+};
+
+// The buttons' own padding would indent them and hold the list away.
+const styles = StyleSheet.create({
+  line: { marginHorizontal: -12, marginBottom: -10, rowGap: 0 },
+});
+
+export default MarketControls;

@@ -1,0 +1,88 @@
+import { allows } from '@feria/domain/orderStates';
+import { formatPhone } from '@feria/domain/phones';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { showDialog } from '../../components/DialogHost';
+import Note from '../../components/Note';
+import Row from '../../components/Row';
+import { showToast } from '../../components/ToastHost';
+import { useAction } from '../../hooks/useAction';
+import {
+  useCloseOrderMutation,
+  useDeleteOrderMutation,
+} from '../../store/orders';
+
+const OwnerActions = ({ order: { id: orderId, status, contactPhone } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [closeOrder, isClosing] = useAction(useCloseOrderMutation);
+  const [deleteOrder, isDeleting] = useAction(useDeleteOrderMutation);
+
+  const confirm = (action, look) =>
+    showDialog({
+      title: t(`market.owner.${action}Title`),
+      text: t(`market.owner.${action}Text`),
+      confirmLabel: t(`market.owner.${action}`),
+      ...look,
+    });
+
+  const close = async () =>
+    (await confirm('close', { icon: 'lock-closed-outline' })) &&
+    closeOrder(orderId);
+
+  const remove = async () => {
+    if (
+      !(await confirm('delete', { icon: 'trash-outline', tone: 'bad' })) ||
+      !(await deleteOrder(orderId))
+    )
+      return;
+    showToast(t('market.owner.deleted'), 'good');
+    navigation.goBack();
+  };
+
+  const buttons = {
+    edit: {
+      icon: 'create-outline',
+      onPress: () => navigation.push('OrderEdit', { orderId }),
+    },
+    close: { icon: 'lock-closed-outline', busy: isClosing, onPress: close },
+    repost: {
+      icon: 'refresh',
+      onPress: () => navigation.push('OrderForm', { copyOf: orderId }),
+    },
+    delete: {
+      icon: 'trash-outline',
+      kind: 'danger',
+      busy: isDeleting,
+      onPress: remove,
+    },
+  };
+
+  return (
+    <Card title={t('market.owner.title')}>
+      {allows(status, 'contact') && (
+        <Note icon="call-outline">
+          {t('market.owner.phone', { phone: formatPhone(contactPhone) })}
+        </Note>
+      )}
+      <Row wrap>
+        {Object.entries(buttons)
+          .filter(([action]) => allows(status, action))
+          .map(([action, button]) => (
+            <Button
+              key={action}
+              small
+              grow
+              kind="secondary"
+              label={t(`market.owner.${action}`)}
+              {...button}
+            />
+          ))}
+      </Row>
+    </Card>
+  );
+};
+
+export default OwnerActions;

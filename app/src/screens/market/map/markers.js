@@ -1,0 +1,52 @@
+import { cantonByCode } from '@feria/domain/places';
+import { TOUCH } from '../../../theme';
+import { project } from './viewport';
+
+// Farther out than this, a pin could not be told from its canton.
+const PINS_FROM_SCALE = 0.005;
+
+const areTouching = (a, b, { scale }) =>
+  Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) / scale < TOUCH;
+
+/**
+ * What to draw: each canton with its count, those too close to tap apart merged into the busiest, and, once zoomed in,
+ * the pins that have room. A marker has `orderId` when it is one order, and `isCluster` when it is several cantons.
+ */
+export const placeMarkers = ({ cantons, pins }, viewport, size) => {
+  const markers = [];
+  for (const { canton, count, newestId } of [...cantons].sort(
+    (a, b) => b.count - a.count,
+  )) {
+    const { lat, lng } = cantonByCode(canton);
+    const neighbour = markers.find(marker =>
+      areTouching(marker, { lat, lng }, viewport),
+    );
+    if (neighbour)
+      Object.assign(neighbour, {
+        count: neighbour.count + count,
+        isCluster: true,
+        orderId: null,
+      });
+    else
+      markers.push({
+        key: canton,
+        canton,
+        lat,
+        lng,
+        count,
+        orderId: count === 1 ? newestId : null,
+      });
+  }
+  for (const { id, lat, lng } of viewport.scale <= PINS_FROM_SCALE
+    ? pins
+    : []) {
+    const pin = { key: `pin${id}`, lat, lng, orderId: id, isPin: true };
+    if (!markers.some(marker => areTouching(marker, pin, viewport)))
+      markers.push(pin);
+  }
+  return markers
+    .map(marker => ({ ...marker, ...project(marker, viewport, size) }))
+    .filter(
+      ({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height,
+    );
+};

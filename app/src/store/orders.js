@@ -1,0 +1,49 @@
+import { api, createRequest, KEPT_OFFLINE, pagedList } from './api';
+
+const change = query => ({ query, invalidatesTags: ['Order'] });
+
+export const {
+  useCloseOrderMutation,
+  useContactOwnerMutation,
+  useCreateOrderMutation,
+  useDeleteOrderMutation,
+  useEditOrderMutation,
+  useOrderMapQuery,
+  useOrderQuery,
+  useOrdersInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    orders: build.infiniteQuery({
+      ...pagedList('/orders'),
+      providesTags: ['Order'],
+      extraOptions: KEPT_OFFLINE,
+    }),
+    orderMap: build.query({
+      query: params => ({ url: '/orders/map', params }),
+      providesTags: ['Order'],
+    }),
+    order: build.query({
+      query: id => `/orders/${encodeURIComponent(id)}`,
+      providesTags: (_order, _error, id) => [{ type: 'Order', id }],
+      extraOptions: KEPT_OFFLINE,
+    }),
+    createOrder: build.mutation(change(createRequest('/orders'))),
+    editOrder: build.mutation(
+      change(({ id, ...data }) => ({
+        url: `/orders/${id}`,
+        method: 'PATCH',
+        data,
+      })),
+    ),
+    closeOrder: build.mutation(
+      change(id => ({ url: `/orders/${id}/close`, method: 'POST' })),
+    ),
+    deleteOrder: build.mutation({
+      query: id => ({ url: `/orders/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Order', 'Deal'],
+    }),
+    contactOwner: build.mutation({
+      query: id => ({ url: `/orders/${id}/contact`, method: 'POST' }),
+    }),
+  }),
+});
