@@ -15,10 +15,14 @@ const CAUSES = {
     `line ${lines} is longer than ${MAX_ROW_BYTES / 1024} KB, or a quotation mark before it is unpaired`,
 };
 
-// Decimal commas can be as many as the separators around them, so a comma wins only by a wide margin.
+// Decimal commas can be as many as the separators around them, so a comma counts for half.
+const SEPARATOR_WEIGHTS = { ',': 0.5, ';': 1, '\t': 1, '|': 1 };
+
 const separatorOf = head => {
-  const count = mark => head.filter(byte => byte === mark.charCodeAt(0)).length;
-  return ['\t', ';', '|'].find(mark => count(mark) > count(',') / 2) ?? ',';
+  const score = mark =>
+    head.filter(byte => byte === mark.charCodeAt(0)).length *
+    SEPARATOR_WEIGHTS[mark];
+  return Object.keys(SEPARATOR_WEIGHTS).sort((a, b) => score(b) - score(a))[0];
 };
 
 const LINE_BREAKS = /\r\n|\n|\r/g;

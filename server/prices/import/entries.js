@@ -44,7 +44,7 @@ const createSheet = (name, today) => {
 };
 
 /**
- * Calls `onEntry(entry, sheetName, line)` for all that a file says, and returns its sheets as `{ name, layout }`.
+ * Calls `onEntry(entry, sheetName, line)` for all that a file says, and returns its sheets as `{ name, layout, problem }`.
  * Throws, naming the cause, when the file as a whole cannot be read.
  */
 export const readEntries = async (file, { today, onEntry }) => {
@@ -64,5 +64,9 @@ export const readEntries = async (file, { today, onEntry }) => {
   if (!sheets.some(sheet => sheet.layout))
     throw new Error(explainUnknown(sheets.flatMap(sheet => sheet.top)));
   if (count === 0) throw new Error('it has a header but no rows');
-  return sheets.map(({ name, layout }) => ({ name, layout: layout?.name }));
+  return sheets.map(({ name, layout, top }) => ({
+    name,
+    layout: layout?.name,
+    problem: layout ? undefined : explainUnknown(top),
+  }));
 };

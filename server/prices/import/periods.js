@@ -42,17 +42,18 @@ export const readYear = cell => {
   return year >= FIRST_YEAR ? year : refuse(`${quote(cell)} is not a year`);
 };
 
-const endOfMonth = remembering(months =>
-  toIso(Date.UTC(Math.floor(months / 12), months % 12, 0)).slice(0, 10),
+/** YYYY-MM: what makes two figures the same period, even if one was dated before the month ended. */
+export const monthOf = date => date.slice(0, 7);
+
+/** The last day of a month, given as YYYY-MM. */
+export const endOfMonth = remembering(month =>
+  toIso(Date.UTC(...month.split('-'), 0)).slice(0, 10),
 );
 
-/** A month's last day, or today while the month lasts. */
+/** The date of a month's figure: its last day, or today while the month lasts. */
 export const dateOfMonth = (year, month, today) => {
-  const end = endOfMonth(year * 12 + month);
+  const end = endOfMonth(`${year}-${month}`);
   if (end <= today) return end;
   if (monthOf(end) === monthOf(today)) return today;
   return refuse(`${monthOf(end)} is in the future`);
 };
-
-/** YYYY-MM: what makes two figures the same period, even if one was dated before the month ended. */
-export const monthOf = date => date.slice(0, 7);

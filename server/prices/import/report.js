@@ -6,7 +6,7 @@ import { nearMatch } from './products.js';
 const SKIPPED = {
   unknown: 'of unknown products',
   notCrop: 'of products outside the catalogue',
-  noPrice: 'with no price in dollars',
+  noPrice: 'with no price',
   repeated: 'repeating a month and pack at no lower price',
 };
 
@@ -29,8 +29,8 @@ const describeUnknown = ({ name, count, ...first }) => {
   return `unknown product, ${position(first)}: ${quote(name)}${rows}${hint}`;
 };
 
-const describeSheet = ({ name, layout }) =>
-  `sheet ${quote(name)}: ${layout ?? 'no known header, passed over'}`;
+const describeSheet = ({ name, layout, problem }) =>
+  `sheet ${quote(name)}: ${layout ?? `passed over, as ${problem}`}`;
 
 /** The lines of an import's report: a summary, then what the operator may want to look into. */
 export const describeImport = (name, result) => {

@@ -1,5 +1,5 @@
 import { PUBLISHERS, usdPerKg } from '../figures.js';
-import { monthOf } from './periods.js';
+import { endOfMonth, monthOf } from './periods.js';
 
 const HOLD_FACTOR = 3;
 const MIN_OTHER_PLACES = 2;
@@ -22,9 +22,18 @@ const choosePacks = figures => {
         compare(a.pack, b.pack),
     )
     .map(({ date, price, pack, packKg, isReleased }, at, sorted) => {
-      const isFirst = at === 0 || monthOf(sorted[at - 1].date) < monthOf(date);
-      const status = isFirst ? 'shown' : 'other_pack';
-      return { date, price, pack, packKg, status, isReleased };
+      const month = monthOf(date);
+      const isFirst = at === 0 || monthOf(sorted[at - 1].date) < month;
+      // A month that was imported before it ended has surely ended once the series has a later one.
+      const hasEnded = month < monthOf(sorted.at(-1).date);
+      return {
+        date: hasEnded ? endOfMonth(month) : date,
+        price,
+        pack,
+        packKg,
+        status: isFirst ? 'shown' : 'other_pack',
+        isReleased,
+      };
     });
 };
 

@@ -42,5 +42,5 @@ export const explainUnknown = rows => {
   if (rows.length === 0) return 'it is empty';
   if (/^<(!doctype|html)/i.test(rows[0][0]))
     return 'it is a web page, not a price file';
-  return `its columns are those of no known layout (${LAYOUTS.map(({ name }) => name).join(', ')})`;
+  return 'its columns are those of no known price layout';
 };

@@ -1,4 +1,4 @@
-import { keyOf, refuse } from '../cells.js';
+import { refuse } from '../cells.js';
 import { isMissing } from '../numbers.js';
 import { readPack, splitPackText } from '../packs.js';
 import { dateOfMonth, readMonth, readYear } from '../periods.js';
@@ -11,11 +11,13 @@ const ministryLayout = ({ placeOf, packCellsOf = row => row, ...layout }) =>
   columnLayout({
     ...layout,
     read: (row, { numbers, today }) => {
-      if (keyOf(row.product) === '') refuse('the product is empty');
+      if (row.product === '') refuse('the product is empty');
       const product = findProduct('mag', row.product);
-      if (!product) return { unknown: row.product };
+      if (!product) return { unknown: String(row.product) };
       if (product.cropIds.length === 0) return { skipped: 'notCrop' };
-      if (isMissing(row.price)) return { skipped: 'noPrice' };
+      // A dash is the ministry's way to say that there is no price; an empty cell is a slip.
+      if (row.price !== '' && isMissing(row.price))
+        return { skipped: 'noPrice' };
       return {
         cropIds: product.cropIds,
         publisher: 'mag',
@@ -88,7 +90,6 @@ export const typedIn = ministryLayout({
     price: ['Precio', 'Price'],
     pack: ['Presentación', 'Pack'],
   },
-  optional: ['market'],
   placeOf: ({ market, province }) =>
     market === '' ? farmGateIn(province) : wholesaleAt(market, province),
   packCellsOf: row => splitPackText(row.pack),
