@@ -33,24 +33,31 @@ export const formatPhone = phone =>
 
 const PHONE_MASK = '••••••••••';
 
-const GAP = `${SPACER}{0,3}`;
+const GAP = `(?:${SPACER}|[/_*]){0,3}`;
 const digits = count => `(?:${GAP}\\d){${count}}`;
 
-const DATE = '(?:[0-2]?\\d|3[01])[-. ](?:0?[1-9]|1[0-2])[-. ]20[2-9]\\d';
-const GROUPED_PRICE = '\\$ ?[1-9]\\d{0,2}(?:[., ]\\d{3})+';
+const DAY_AND_MONTH = '(?:[0-2]?\\d|3[01])[-./ ](?:0?[1-9]|1[0-2])';
+const WITH_DECIMALS = '\\d{1,2}[.,]\\d\\d';
+
+// These are matched first, and put back, so that no phone is seen in them.
+const LOOKALIKES = [
+  `${DAY_AND_MONTH}(?:[-./ ]20[2-9]\\d|/[2-3]\\d(?!/))`,
+  '\\$ ?9\\d\\d(?:[., ]\\d{3}){2}',
+  `${WITH_DECIMALS}(?: -)? ${WITH_DECIMALS}(?![.,]\\d)`,
+];
 
 const PHONE_FORMS = [
-  `\\(?(?:\\+|00)?${GAP}593(?:${GAP}0)?${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
+  `\\(?(?:(?:\\+|00)${GAP})?593(?:${GAP}0)?${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
   `(?:\\+ ?|00)[1-9]${digits('8,13')}`,
-  `\\(?0${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
+  `\\(?0${GAP}9${digits(8)}`,
+  `(?<!\\d[.,])\\(?0[2-7]${digits(7)}`,
   // Without its leading 0 a mobile is told from a row of prices only by its grouping.
   `9\\d(?:\\d${GAP}\\d{3}${GAP}|${GAP}\\d{3}${GAP}\\d)\\d{3}`,
   '0\\d{8,}|\\d{10,}',
 ];
 
-// Dates and prices are matched first, and put back, so that no phone is seen in them.
 const PHONE_LIKE = new RegExp(
-  `(?<!\\d)(?:(${DATE}|${GROUPED_PRICE})|(?=\\S)(?:${PHONE_FORMS.join('|')}))(?!\\d)`,
+  `(?<!\\d)(?:(${LOOKALIKES.join('|')})|${PHONE_FORMS.join('|')})(?!\\d)`,
   'g',
 );
 const HAS_EIGHT_DIGITS = /^(?:\D*\d){8}/;

@@ -7,7 +7,6 @@ import {
   forbidden,
   found,
   invalid,
-  notFound,
   refuseInvalid,
 } from '../platform/errors.js';
 import { createOnce } from '../platform/idempotency.js';
@@ -16,6 +15,7 @@ import { cropById } from '../prices/catalogue.js';
 import { fromColumns, toColumns, toNewRow } from './columns.js';
 import { asTarget, removeOrder } from './lifecycle.js';
 import { insertOrder, lockOrder, updateOrder } from './queries.js';
+import { findCurrentOrder } from './reading.js';
 import { relist } from './search/listings.js';
 import { moveOrder } from './transitions.js';
 
@@ -56,17 +56,19 @@ export const createOrder = ({ db, clock }, user, { input, key }) => {
 
 const asOwner =
   (action, change) =>
-  ({ db, clock }, user, { orderId, input }) =>
-    db.transaction(async tx => {
+  async (context, user, { orderId, input }) => {
+    const { personId } = await findCurrentOrder(context, {
+      orderId,
+      viewer: user,
+    });
+    if (personId !== user.id) throw forbidden();
+    await context.db.transaction(async tx => {
       const row = found(await lockOrder(tx, orderId));
-      const now = clock.now();
-      if (row.ownerId !== user.id)
-        throw row.status === 'hidden' && !user.isAdmin
-          ? notFound()
-          : forbidden();
+      const now = context.clock.now();
       if (!allows(statusAt(row, now), action)) throw conflict('order_not_open');
       await change(tx, { orderId, action, now, row, input });
     });
+  };
 
 export const editOrder = asOwner(
   'edit',

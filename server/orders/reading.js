@@ -5,6 +5,7 @@ import { timeOutRequests } from '../deals/timeouts.js';
 import { trustBreakdown } from '../deals/trust.js';
 import { found } from '../platform/errors.js';
 import { readCursor, toPage } from '../platform/paging.js';
+import { precise } from '../prices/priceBook.js';
 import { referenceFor } from '../prices/reference.js';
 import { findOrderSeenBy, listCardsOf } from './cardQueries.js';
 import { presentCard, textFor } from './cards.js';
@@ -23,7 +24,7 @@ const referenceInOrderUnit = async (context, row) => {
   return (
     reference && {
       ...reference,
-      price: reference.usdPerKg * kg,
+      price: precise(reference.usdPerKg * kg),
       priceUnit: row.priceUnit,
     }
   );

@@ -2,8 +2,7 @@ import { quantityInKg } from '@feria/domain/units';
 import { insertion, sql } from '../../platform/sql.js';
 import { termsOf } from './terms.js';
 
-/** What search needs of an open order's row. */
-export const toListing = order => {
+const toListing = order => {
   const { id: orderId, expiresAt, canton, lat, lng } = order;
   const kg = quantityInKg(order);
   return {
@@ -17,11 +16,21 @@ export const toListing = order => {
   };
 };
 
+// Ids must be committed in order: a process that had read on past a slower writer's id would never see it.
+const takeTurn = tx => tx.lock('listings');
+
+const insertListings = (tx, listings) =>
+  tx.run(sql`INSERT INTO listings ${insertion(listings)}`);
+
 const replaceListing = async (tx, listing) => {
-  // Ids must be committed in order: a process that had read on past a slower writer's id would never see it.
-  await tx.lock('listings');
+  await takeTurn(tx);
   await tx.run(sql`DELETE FROM listings WHERE order_id = ${listing.orderId}`);
-  await tx.run(sql`INSERT INTO listings ${insertion(listing)}`);
+  await insertListings(tx, listing);
+};
+
+export const listNewOrders = async (tx, orders) => {
+  await takeTurn(tx);
+  await insertListings(tx, orders.map(toListing));
 };
 
 export const unlist = (tx, { id, expiresAt }) =>
@@ -32,6 +41,13 @@ export const relist = (tx, order) =>
   order.status === 'open'
     ? replaceListing(tx, toListing(order))
     : unlist(tx, order);
+
+export const unlistAll = async tx => {
+  await takeTurn(tx);
+  await tx.run(sql`DELETE FROM listings WHERE terms IS NOT NULL`);
+  await tx.run(sql`
+    INSERT INTO listings (order_id, expires_at) SELECT id, expires_at FROM orders WHERE status = 'open'`);
+};
 
 export const listListingsAfter = (db, { id, count }) =>
   db.all(
