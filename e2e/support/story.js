@@ -38,3 +38,17 @@ export const press = (page, name, role = 'button') =>
 /** Waits until the screen in front shows this text. */
 export const see = (page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const fill = (page, label, text) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+
+/** Opens the field with this label, searches in its sheet, and takes the option whose name starts with `option`. */
+export const choose = async (page, label, typed, option) => {
+  await press(page, new RegExp(`^${label}(:|$)`));
+  const sheet = page.getByRole('dialog', { name: label });
+  await sheet.getByRole('searchbox').fill(typed);
+  await sheet
+    .getByRole('button', { name: new RegExp(`^${option}`) })
+    .first()
+    .click();
+};

@@ -1,8 +1,7 @@
-import { createCropSearch, cropName } from '@feria/domain/cropSearch';
-import { useMemo } from 'react';
+import { cropName } from '@feria/domain/cropSearch';
 import { useTranslation } from 'react-i18next';
 import SearchField from '../../components/form/SearchField';
-import { useCrops } from '../../hooks/useCrops';
+import { useCrops, useCropSearch } from '../../hooks/useCrops';
 import { useFormat } from '../../hooks/useFormat';
 import { FAMILY } from './marketFilters';
 
@@ -15,10 +14,7 @@ const CropFilterField = ({ value, onChange }) => {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { crops, nameOf } = useCrops();
-  const findCrops = useMemo(
-    () => createCropSearch(crops, language),
-    [crops, language],
-  );
+  const findCrops = useCropSearch(crops);
 
   const varietiesOf = family => crops.filter(crop => crop.family === family);
   const familyText = family =>

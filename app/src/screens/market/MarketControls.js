@@ -8,7 +8,7 @@ import ChoiceSheet from '../../components/ChoiceSheet';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import { useLocate } from '../../hooks/usePosition';
-import { dotted } from './useOrderWords';
+import { dotted } from '../../i18n/dotted';
 import { usePlaceChoices } from './usePlaceChoices';
 
 /** The kind chips, the place, and the sort, which without a position is the offer to find one. */

@@ -4,9 +4,10 @@ import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import { showToast } from '../../components/ToastHost';
 import { useAsUser } from '../../hooks/useUser';
+import { dotted } from '../../i18n/dotted';
 import { linkTo } from '../../navigation/links';
 import { shareText } from '../../services/share';
-import { dotted, useOrderWords } from './useOrderWords';
+import { useOrderWords } from './useOrderWords';
 
 const OrderHeader = ({ order, isOwn }) => {
   const { t } = useTranslation();

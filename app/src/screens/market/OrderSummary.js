@@ -9,12 +9,13 @@ import Note from '../../components/Note';
 import Text from '../../components/Text';
 import { useCrops } from '../../hooks/useCrops';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../i18n/dotted';
 import { selectPosition } from '../../store/position';
 import ReferenceCard from '../prices/ReferenceCard';
 import AskingPrice from './AskingPrice';
 import { STATUS_TONES } from './orderLooks';
 import { withDistance } from './useDistances';
-import { dotted, useOrderWords } from './useOrderWords';
+import { useOrderWords } from './useOrderWords';
 
 /** What is offered, for how much and where, with the official price beside it. */
 const OrderSummary = ({ order }) => {
@@ -26,7 +27,8 @@ const OrderSummary = ({ order }) => {
   const { cropId, reference, status } = order;
   const crop = useCrops().nameOf(cropId);
   const terms = words.terms(order);
-  const openCrop = () => navigation.push('Crop', { cropId });
+  const openCrop = () =>
+    navigation.push('Crop', { cropId, seriesId: reference?.id });
 
   return (
     <Card>

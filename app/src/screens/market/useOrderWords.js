@@ -8,9 +8,7 @@ import {
 } from '@feria/domain/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-
-/** Joins the parts that are there. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+import { dotted } from '../../i18n/dotted';
 
 /** An order's figures in words, the same on a card, on its screen, in its form and in a shared text. */
 export const useOrderWords = () => {

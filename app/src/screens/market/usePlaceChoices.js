@@ -7,7 +7,7 @@ import {
   searchPlaces,
 } from '@feria/domain/places';
 import { useTranslation } from 'react-i18next';
-import { dotted } from './useOrderWords';
+import { dotted } from '../../i18n/dotted';
 
 /** Places as the options of a ChoiceSheet. People often know a canton by its seat, so that is named too. */
 export const usePlaceChoices = () => {

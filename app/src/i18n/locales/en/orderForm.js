@@ -3,7 +3,6 @@ export default {
   editTitle: 'Edit order',
   subtitle: 'Free, and open for {{days}} days',
   kind: 'What do you want to post?',
-  crop: 'Crop',
   title: 'Title',
   titleExamples: {
     sell: 'E.g. Dry cacao, ready to deliver',

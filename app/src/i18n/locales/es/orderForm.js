@@ -3,7 +3,6 @@ export default {
   editTitle: 'Editar anuncio',
   subtitle: 'Es gratis y dura {{days}} días',
   kind: '¿Qué quieres publicar?',
-  crop: 'Cultivo',
   title: 'Título',
   titleExamples: {
     sell: 'Ej.: Cacao seco, listo para entregar',
