@@ -1,6 +1,6 @@
 import { defineConfig, normalizePath, transformWithOxc } from 'vite';
-import { precompress } from './web/build/precompress.mjs';
-import { usedIconsOnly } from './web/build/usedIconsOnly.mjs';
+import { precompress } from './web/plugins/precompress.mjs';
+import { usedIconsOnly } from './web/plugins/usedIconsOnly.mjs';
 
 const extensions = [
   '.web.js',

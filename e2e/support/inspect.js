@@ -65,5 +65,5 @@ export const inspect = async (page, name) => {
   }
   if (process.env.SHOTS)
     await saveSideBySide(name, pictures, page.viewportSize());
-  assert.deepEqual(problems, []);
+  assert.equal(problems.length, 0, problems.join('\n'));
 };

@@ -44,7 +44,7 @@ export const fill = (page, label, text) =>
 
 /** Opens the field with this label, searches in its sheet, and takes the option whose name starts with `option`. */
 export const choose = async (page, label, typed, option) => {
-  await press(page, new RegExp(`^${label}(:|$)`));
+  await press(page, new RegExp(`^${label}:`));
   const sheet = page.getByRole('dialog', { name: label });
   await sheet.getByRole('searchbox').fill(typed);
   await sheet

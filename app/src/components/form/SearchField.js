@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import ChoiceSheet from '../ChoiceSheet';
 import Touchable from '../Touchable';
 import ChoiceBox from './ChoiceBox';
@@ -17,6 +18,7 @@ const SearchField = ({
   style,
   ...binding
 }) => {
+  const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(binding);
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? textOf(value) : '';
@@ -29,7 +31,7 @@ const SearchField = ({
       style={style}
     >
       <Touchable
-        label={text ? `${label}: ${text}` : label}
+        label={`${label}: ${text || (placeholder ?? t('common.choose'))}`}
         onPress={() => setIsOpen(true)}
       >
         <ChoiceBox

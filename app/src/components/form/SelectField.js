@@ -106,7 +106,10 @@ const SelectField = ({
 
 const styles = StyleSheet.create({
   // Android's screen reader passes over a view that is wholly transparent.
-  cover: { ...StyleSheet.absoluteFill, opacity: 0.011 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    opacity: Platform.OS === 'android' ? 0.02 : 0,
+  },
   picker: { flex: 1, fontSize: 16 },
 });
 
