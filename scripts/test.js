@@ -6,9 +6,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { CHROMIUM } from '../e2e/support/browser.js';
 import { needsSharedFiles } from '../server/testing/sharedFiles.js';
+import { ROOT } from './npm.js';
 import { POSTGRES_BIN, startPostgres } from './postgres.js';
-
-const ROOT = path.join(import.meta.dirname, '..');
 
 const node = async (args, options) => {
   const [code] = await once(

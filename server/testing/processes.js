@@ -20,8 +20,8 @@ export const runFeria = (args, env) =>
   });
 
 /** Starts `feria serve` as its own process on a free loopback port. */
-export const serveFeria = async env => {
-  const child = spawn(process.execPath, [CLI, 'serve'], {
+export const serveFeria = async (env, { cli = CLI } = {}) => {
+  const child = spawn(process.execPath, [cli, 'serve'], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
