@@ -1,3 +1,4 @@
+import { ORDER_KINDS } from './orderKinds.js';
 import { DAY } from './time.js';
 
 export const DEALS = {
@@ -27,6 +28,14 @@ export const roleIn = (deal, userId) =>
   ROLES.find(role => deal[`${role}Id`] === userId);
 
 export const otherRole = role => ROLES.find(other => other !== role);
+
+const OTHER_SIDE = { sell: 'buy', buy: 'sell' };
+
+/** What the deal was for the party in its `role`: sell, buy, rent or job. */
+export const sideOf = ({ orderKind, role }) => {
+  const side = ORDER_KINDS[orderKind].filter;
+  return role === 'owner' ? side : (OTHER_SIDE[side] ?? side);
+};
 
 export const answerDeadline = deal => deal.createdAt + DEALS.answerWithinMs;
 

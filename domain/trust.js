@@ -42,3 +42,13 @@ export const sumOfTerms = ({ start, deals, activity, posts, reports }) =>
 /** The sum is held between 0 and 100 once, at the end. */
 export const trustScore = (facts, now) =>
   Math.max(0, Math.min(TRUST.max, sumOfTerms(trustTerms(facts, now))));
+
+/** The terms that can still raise a score, given each term's points. */
+export const termsToRaise = points =>
+  sumOfTerms(points) >= TRUST.max
+    ? []
+    : [
+        'deals',
+        points.activity < TRUST.maxActivity && 'activity',
+        points.posts < TRUST.maxLikedPosts && 'posts',
+      ].filter(Boolean);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY } from './time.js';
-import { periodEnd, trustScore, trustTerms } from './trust.js';
+import { periodEnd, termsToRaise, trustScore, trustTerms } from './trust.js';
 
 const NOTHING = {
   countedDeals: 0,
@@ -40,6 +40,14 @@ test('the sum is held between 0 and 100 once, at the end', () => {
   assert.equal(scoreOf({ countedDeals: 12, upheldReports: 1 }), 91);
   assert.equal(scoreOf({ countedDeals: 2, upheldReports: 2 }), 0);
   assert.equal(scoreOf({ countedDeals: 3, upheldReports: 2 }), 4);
+});
+
+test('only terms below their limit are offered as ways to raise a score', () => {
+  const offered = facts =>
+    termsToRaise(trustTerms({ ...NOTHING, ...facts }, 0));
+  assert.deepEqual(offered({}), ['deals', 'activity', 'posts']);
+  assert.deepEqual(offered({ activePeriods: 20, likedPosts: 5 }), ['deals']);
+  assert.deepEqual(offered({ countedDeals: 12 }), []);
 });
 
 test('an active period earns its point at the instant it ends', () => {

@@ -166,6 +166,7 @@ test('random actions and clock jumps leave every status and score as an independ
     seed: SEED,
     numRuns: RUNS,
     endOnFailure: true,
+    includeErrorInReport: true,
   });
   assert.deepEqual([...allowed].sort(), Object.keys(MOVES).sort());
 });

@@ -27,6 +27,15 @@ export const waitingOn = (world, order) =>
     deal => deal.order === order && deal.status === 'requested',
   );
 
+const dayInEcuador = time => Math.floor(time / DAY - 5 / 24);
+
+export const ordersToday = ({ orders, now }, owner) =>
+  orders.filter(
+    order =>
+      order.owner === owner &&
+      dayInEcuador(order.postedAt) === dayInEcuador(now),
+  );
+
 export const applyDeadlines = ({ now, deals, orders }) => {
   for (const deal of deals)
     if (deal.status === 'requested' && now - deal.askedAt >= 7 * DAY)

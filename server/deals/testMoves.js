@@ -1,7 +1,7 @@
 // What users and a moderator try in the property test. A move gives who acts (the moderator unless `by` says), the
 // call, whether the rules allow it, and how it changes the model; or nothing, when there is nothing to act on.
 import { CACAO_ORDER } from '../orders/testOrders.js';
-import { endDeal, shownStatus, waitingOn } from './testModel.js';
+import { endDeal, ordersToday, shownStatus, waitingOn } from './testModel.js';
 
 const isOpen = order => shownStatus(order) === 'open';
 const inSight = item => !item.isHidden && !item.isDeleted;
@@ -66,6 +66,7 @@ export const MOVES = {
     (owner, { world }) => ({
       by: owner,
       call: ['post', '/orders', CACAO_ORDER],
+      isAllowed: ordersToday(world, owner).length < 10,
       apply: ({ id }) =>
         world.orders.push({
           type: 'order',

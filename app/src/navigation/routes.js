@@ -35,6 +35,7 @@ export const ROUTES = {
     ...OWN_TASK,
   },
   Deal: { path: 'trato/:completionId', tab: 'Dashboard', ...OWN_TASK },
+  Deals: { path: 'tratos', tab: 'Dashboard', needsUser: true },
   Notifications: { path: 'avisos', tab: 'Dashboard', needsUser: true },
 
   MyProfile: { path: 'perfil', tab: 'MyProfile' },

@@ -11,6 +11,7 @@ import ReportScreen from '../screens/admin/ReportScreen';
 import CounterpartyScreen from '../screens/deals/CounterpartyScreen';
 import DashboardScreen from '../screens/deals/DashboardScreen';
 import DealScreen from '../screens/deals/DealScreen';
+import DealsScreen from '../screens/deals/DealsScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import PostScreen from '../screens/home/PostScreen';
 import PostFormScreen from '../screens/home/PostFormScreen';
@@ -38,6 +39,7 @@ export const SCREENS = {
   Counterparty: CounterpartyScreen,
   Dashboard: DashboardScreen,
   Deal: DealScreen,
+  Deals: DealsScreen,
   Home: HomeScreen,
   Post: PostScreen,
   PostForm: PostFormScreen,

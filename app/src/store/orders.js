@@ -15,7 +15,9 @@ export const {
   endpoints: build => ({
     orders: build.infiniteQuery({
       ...pagedList('/orders'),
-      providesTags: ['Order'],
+      // One person's list shows statuses, which each step of a deal changes.
+      providesTags: (_pages, _error, params) =>
+        params?.owner ? ['Order', 'Deal'] : ['Order'],
       extraOptions: KEPT_OFFLINE,
     }),
     orderMap: build.query({

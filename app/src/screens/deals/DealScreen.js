@@ -1,6 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
 import Header from '../../components/Header';
 import Page from '../../components/Page';
+import PersonRow from '../../components/PersonRow';
+import { useDealQuery } from '../../store/deals';
+import DealActions from './DealActions';
+import DealOrder from './DealOrder';
+import DealStanding from './DealStanding';
+import Nudge from './Nudge';
+import ScoreEffect from './ScoreEffect';
 
-const DealScreen = () => <Page header={<Header title="Deal" />} />;
+const isWaiting = deal => deal.status === 'requested';
+
+const DealScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useDealQuery(route.params.completionId);
+  return (
+    <Page
+      query={query}
+      header={<Header title={t('deals.title')} />}
+      footer={deal => isWaiting(deal) && <DealActions deal={deal} />}
+    >
+      {deal => (
+        <>
+          <DealStanding deal={deal} />
+          {isWaiting(deal) && deal.role === 'owner' && <Nudge deal={deal} />}
+          {!isWaiting(deal) && <ScoreEffect deal={deal} />}
+          <DealOrder deal={deal} />
+          <Card>
+            <PersonRow
+              person={deal.partner}
+              subtitle={t(`deals.partnerOf.${deal.role}`)}
+            />
+          </Card>
+        </>
+      )}
+    </Page>
+  );
+};
 
 export default DealScreen;

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { showDialog } from '../../components/DialogHost';
+import EmptyState from '../../components/EmptyState';
+import { useAction } from '../../hooks/useAction';
+import { useCloseOrderMutation } from '../../store/orders';
+
+const NobodyToPick = ({ orderId, haveDeclined }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [closeOrder, isClosing] = useAction(useCloseOrderMutation);
+  const label = t('market.owner.close');
+
+  const close = async () => {
+    const isSure = await showDialog({
+      icon: 'lock-closed-outline',
+      title: t('market.owner.closeTitle'),
+      text: t('market.owner.closeText'),
+      confirmLabel: label,
+    });
+    if (isSure && (await closeOrder(orderId))) navigation.goBack();
+  };
+
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('deals.picker.nobody')}
+      text={t(
+        haveDeclined ? 'deals.picker.allDeclined' : 'deals.picker.nobodyYet',
+      )}
+      action={{ label, busy: isClosing, onPress: close }}
+    />
+  );
+};
+
+export default NobodyToPick;
