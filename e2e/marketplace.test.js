@@ -176,7 +176,7 @@ story(
     await press(page, 'Filtros');
     await choose(page, 'Cultivo', 'cacao', 'Cacao: todas las variedades');
     await fill(page, 'Cantidad mínima', '50');
-    await press(page, 'Hasta 100 km', 'radio');
+    await press(page, '100 km', 'radio');
     await inspect(page, 'market-filters');
     await press(page, 'Ver anuncios');
     await see(page, 'Filtros · 3');

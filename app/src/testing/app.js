@@ -58,6 +58,15 @@ export const type = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text));
 };
 
+/** Opens a SearchField, types in its sheet, and takes the first option that matches. */
+export const choose = async (label, typed, option) => {
+  await press(new RegExp(`^${label}:`));
+  fireEvent.changeText((await screen.findAllByRole('searchbox')).at(-1), typed);
+  fireEvent.press(
+    (await screen.findAllByRole('button', { name: option })).at(0),
+  );
+};
+
 /** Chooses in a SelectField, which on iOS first opens a sheet. */
 export const select = async (label, value) => {
   if (Platform.OS === 'ios') await press(label);

@@ -4,6 +4,8 @@
  */
 const newPhone = () => ({
   isOnline: true,
+  /** Given `{ method, path }`, what befalls the app's request: 'dropped', 'replyLost', an HTTP status, or nothing. */
+  fateOf: () => null,
   languages: ['es-EC'],
   /** 'unasked', 'granted' or 'denied'. */
   locationPermission: 'unasked',

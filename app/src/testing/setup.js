@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@shopify/flash-list/jestSetup';
 import { resetDevice } from './device';
+import './mocks/network';
 import './mocks/runtime';
 import './mocks/system';
 

@@ -82,7 +82,7 @@ const FilterSheet = ({ filters: applied, hasPosition, onApply, onClose }) => {
             { value: '', label: t('market.filters.anyDistance') },
             ...DISTANCES_KM.map(km => ({
               value: km,
-              label: t('market.filters.within', { km }),
+              label: `${km} km`,
             })),
           ]}
           {...bind('radiusKm')}

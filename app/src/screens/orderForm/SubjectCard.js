@@ -6,7 +6,7 @@ import ChipsField from '../../components/form/ChipsField';
 import TextField from '../../components/form/TextField';
 import { useCrops } from '../../hooks/useCrops';
 import CropField from '../prices/CropField';
-import { unitsFor } from './orderValues';
+import { isProduce, unitsFor } from './orderValues';
 
 /** The kind, the crop and the title. */
 const SubjectCard = ({ isKindFixed, suggestedTitle }) => {
@@ -49,7 +49,7 @@ const SubjectCard = ({ isKindFixed, suggestedTitle }) => {
       <TextField
         name="title"
         label={t('orderForm.title')}
-        optional={fields.cropId === 'required'}
+        optional={isProduce(values.kind)}
         placeholder={
           suggestedTitle || t(`orderForm.titleExamples.${values.kind}`)
         }

@@ -1,4 +1,3 @@
-import { ORDER_KINDS } from '@feria/domain/orderKinds';
 import { priceIn } from '@feria/domain/units';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -9,15 +8,15 @@ import { selectSettings } from '../../store/settings';
 import AskingPrice from '../market/AskingPrice';
 import { useOrderWords } from '../market/useOrderWords';
 import ReferenceCard from '../prices/ReferenceCard';
+import { isProduce } from './orderValues';
 
 /** Her figures as they were understood, with the total, and the official price in her unit where it converts. */
 const TermsEcho = ({ order }) => {
   const { t } = useTranslation();
   const words = useOrderWords();
   const { province } = useSelector(selectSettings);
-  const isProduce = ORDER_KINDS[order.kind].fields.cropId === 'required';
   const reference = useReference({
-    cropId: isProduce ? order.cropId : null,
+    cropId: isProduce(order.kind) ? order.cropId : null,
     province: order.province ?? province,
   });
   const inHerUnit = priceIn(reference?.usdPerKg, order.priceUnit, order.packKg);

@@ -49,15 +49,19 @@ export const toValues = (order, { language, crop }) => {
   };
 };
 
+export const isProduce = kind => ORDER_KINDS[kind].fields.cropId === 'required';
+
 /** Produce needs no title of its own: left blank, it is the crop's name. */
 export const suggestedTitle = ({ kind }, { crop, language }) =>
-  crop && ORDER_KINDS[kind].fields.cropId === 'required'
-    ? cropName(crop, language)
-    : '';
+  crop && isProduce(kind) ? cropName(crop, language) : '';
 
 /** `{ order, errors }`, by the rules that the server applies. */
-export const readValues = (values, about) =>
-  readOrder({
+export const readValues = (values, about) => {
+  const { order, errors } = readOrder({
     ...values,
     title: values.title.trim() || suggestedTitle(values, about),
   });
+  // Choosing the crop that is missing will supply the title too.
+  if (errors.cropId && errors.title === 'required') delete errors.title;
+  return { order, errors };
+};

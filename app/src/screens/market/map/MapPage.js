@@ -22,7 +22,7 @@ const MapPage = ({ header, top, empty, filters, position, onCanton }) => {
     <ScreenFrame header={header} query={query}>
       <View style={styles.page}>
         {top}
-        <View onLayout={measure} style={styles.frame}>
+        <View testID="map-frame" onLayout={measure} style={styles.frame}>
           {hasOrders ? (
             size && (
               <OrderMap

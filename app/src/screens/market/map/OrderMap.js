@@ -35,7 +35,7 @@ const OrderMap = ({ places, size, position, onCanton }) => {
 
   const describe = marker => {
     const {
-      canton = nearestCantons(marker, 1)[0].code,
+      canton = nearestCantons(marker, 1)[0],
       count,
       orderId,
       isPin,
@@ -43,12 +43,12 @@ const OrderMap = ({ places, size, position, onCanton }) => {
     } = marker;
     const label = t(
       `market.map.${(isPin && 'pin') || (isCluster && 'cluster') || 'canton'}`,
-      { count, place: placeName(canton) },
+      { count, place: placeName(canton.code) },
     );
     const onPress = () => {
       if (orderId) navigation.push('Order', { orderId });
       else if (isCluster) setViewport(zoomed(viewport, 3, marker));
-      else onCanton(canton);
+      else onCanton(canton.code);
     };
     return { ...marker, label, onPress };
   };

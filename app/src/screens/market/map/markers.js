@@ -1,6 +1,6 @@
 import { cantonByCode } from '@feria/domain/places';
 import { TOUCH } from '../../../theme';
-import { project } from './viewport';
+import { isInView, project } from './viewport';
 
 // Farther out than this, a pin could not be told from its canton.
 const PINS_FROM_SCALE = 0.005;
@@ -17,9 +17,9 @@ export const placeMarkers = ({ cantons, pins }, viewport, size) => {
   for (const { canton, count, newestId } of [...cantons].sort(
     (a, b) => b.count - a.count,
   )) {
-    const { lat, lng } = cantonByCode(canton);
+    const place = cantonByCode(canton);
     const neighbour = markers.find(marker =>
-      areTouching(marker, { lat, lng }, viewport),
+      areTouching(marker, place, viewport),
     );
     if (neighbour)
       Object.assign(neighbour, {
@@ -30,9 +30,9 @@ export const placeMarkers = ({ cantons, pins }, viewport, size) => {
     else
       markers.push({
         key: canton,
-        canton,
-        lat,
-        lng,
+        canton: place,
+        lat: place.lat,
+        lng: place.lng,
         count,
         orderId: count === 1 ? newestId : null,
       });
@@ -46,7 +46,5 @@ export const placeMarkers = ({ cantons, pins }, viewport, size) => {
   }
   return markers
     .map(marker => ({ ...marker, ...project(marker, viewport, size) }))
-    .filter(
-      ({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height,
-    );
+    .filter(marker => isInView(marker, size));
 };

@@ -40,3 +40,6 @@ export const project = (point, { lat, lng, scale }, { width, height }) => ({
   x: width / 2 + (point.lng - lng) / scale,
   y: height / 2 - (point.lat - lat) / scale,
 });
+
+export const isInView = ({ x, y }, { width, height }) =>
+  x >= 0 && x <= width && y >= 0 && y <= height;
