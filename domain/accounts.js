@@ -59,6 +59,9 @@ const displayNameError = typed => {
   return missing(name);
 };
 
+const provinceError = code =>
+  code && !provinceByCode(code) && 'province_unknown';
+
 /** Makes a validator, `values => ({ field: code })`, that judges the fields that are present. */
 const validator = rules => values =>
   Object.fromEntries(
@@ -72,6 +75,7 @@ export const validateRegistration = validator({
   username: usernameError,
   email: emailError,
   password: newPasswordError,
+  province: provinceError,
 });
 
 export const validateSignIn = validator({
@@ -82,7 +86,7 @@ export const validateSignIn = validator({
 export const validateProfile = validator({
   username: usernameError,
   displayName: displayNameError,
-  province: code => code && !provinceByCode(code) && 'province_unknown',
+  province: provinceError,
   phone: typed => typed?.trim() && parsePhone(typed).error,
 });
 

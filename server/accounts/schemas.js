@@ -26,6 +26,7 @@ export const registrationBody = object(
     password: string,
     username: string,
     roles: { ...roles, default: [] },
+    province: nullable(string),
     ...preferences,
   },
   ['email', 'password', 'username'],

@@ -19,7 +19,7 @@ const admit = async (tx, account, now) => ({
 export const register = async (context, { address, ...form }) => {
   refuseInvalid(validateRegistration(form));
   await spendSignUp(context, address);
-  const { password, roles, ...preferences } = form;
+  const { password, roles, province, ...preferences } = form;
   const [username, email] = [canonical(form.username), canonical(form.email)];
   const passwordHash = await hashPassword(password);
   const now = context.clock.now();
@@ -31,6 +31,7 @@ export const register = async (context, { address, ...form }) => {
       passwordHash,
       displayName: username,
       roles: JSON.stringify(roles),
+      province: province || null,
       createdAt: now,
     });
     if (account) return admit(tx, account, now);

@@ -10,7 +10,7 @@ import Row from './Row';
 import Text from './Text';
 
 // The header does not scroll, so its text grows less than the page's, to leave the page room.
-const MAX_TEXT_SCALE = 1.3;
+export const MAX_TEXT_SCALE = 1.3;
 
 /** The green top of every screen. `actions` are IconButtons with `onHeader`; `children` go under the title. */
 const Header = ({ title, subtitle, actions, children }) => {

@@ -45,6 +45,11 @@ export const ROUTES = {
   EditProfile: { path: 'ajustes/perfil', tab: 'MyProfile', ...OWN_TASK },
   ChangeUsername: { path: 'ajustes/usuario', tab: 'MyProfile', ...OWN_TASK },
   ChangePassword: { path: 'ajustes/clave', tab: 'MyProfile', ...OWN_TASK },
+  NotificationSettings: {
+    path: 'ajustes/avisos',
+    tab: 'MyProfile',
+    ...OWN_TASK,
+  },
   DeleteAccount: { path: 'ajustes/eliminar', tab: 'MyProfile', ...OWN_TASK },
   About: { path: 'acerca', tab: 'MyProfile' },
   Admin: { path: 'moderacion', tab: 'MyProfile', needsUser: true },

@@ -3,6 +3,7 @@ import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import ChangeUsernameScreen from '../screens/account/ChangeUsernameScreen';
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
+import NotificationSettingsScreen from '../screens/account/NotificationSettingsScreen';
 import RegisterScreen from '../screens/account/RegisterScreen';
 import SettingsScreen from '../screens/account/SettingsScreen';
 import SignInScreen from '../screens/account/SignInScreen';
@@ -31,6 +32,7 @@ export const SCREENS = {
   ChangeUsername: ChangeUsernameScreen,
   DeleteAccount: DeleteAccountScreen,
   EditProfile: EditProfileScreen,
+  NotificationSettings: NotificationSettingsScreen,
   Register: RegisterScreen,
   Settings: SettingsScreen,
   SignIn: SignInScreen,

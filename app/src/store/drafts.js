@@ -29,8 +29,10 @@ export const draftsSlice = createSlice({
   selectors: {
     selectLastContact: drafts => drafts.lastContact,
     selectDraft: (drafts, key) => drafts.byKey[key],
+    selectHasDrafts: drafts => Object.keys(drafts.byKey).length > 0,
   },
 });
 
 export const { contactUsed, draftDropped, draftSaved } = draftsSlice.actions;
-export const { selectDraft, selectLastContact } = draftsSlice.selectors;
+export const { selectDraft, selectHasDrafts, selectLastContact } =
+  draftsSlice.selectors;

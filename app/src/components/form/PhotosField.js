@@ -17,7 +17,7 @@ const SOURCES = [
 ];
 
 /** The form's `photos`: `{ uri }` for one on the phone, with `url` once it is on the server. See usePhotoUploads. */
-const PhotosField = ({ limit, hint }) => {
+const PhotosField = ({ limit, label, hint }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isSubmitting } = useFormikContext();
@@ -32,7 +32,7 @@ const PhotosField = ({ limit, hint }) => {
 
   return (
     <Field
-      label={t('common.photos.label', { count: photos.length, limit })}
+      label={label ?? t('common.photos.label', { count: photos.length, limit })}
       hint={hint}
       error={error}
     >

@@ -1,6 +1,10 @@
-import Header from '../../components/Header';
-import Page from '../../components/Page';
+import { useUser } from '../../hooks/useUser';
+import GuestProfile from './GuestProfile';
+import Profile from './Profile';
 
-const MyProfileScreen = () => <Page header={<Header title="MyProfile" />} />;
+const MyProfileScreen = () => {
+  const user = useUser();
+  return user ? <Profile username={user.username} /> : <GuestProfile />;
+};
 
 export default MyProfileScreen;

@@ -1,6 +1,8 @@
-import Header from '../../components/Header';
-import Page from '../../components/Page';
+import { canonical } from '@feria/domain/accounts';
+import Profile from './Profile';
 
-const ProfileScreen = () => <Page header={<Header title="Profile" />} />;
+const ProfileScreen = ({ route }) => (
+  <Profile username={canonical(route.params.username)} />
+);
 
 export default ProfileScreen;

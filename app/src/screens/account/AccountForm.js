@@ -1,0 +1,27 @@
+import Card from '../../components/Card';
+import Form from '../../components/form/Form';
+import SubmitButton from '../../components/form/SubmitButton';
+import Header from '../../components/Header';
+import Page from '../../components/Page';
+
+/** A screen that is one card of fields and its button. `submit` is the button's props. */
+const AccountForm = ({
+  form,
+  title,
+  subtitle,
+  submit,
+  above,
+  below,
+  children,
+}) => (
+  <Form form={form}>
+    <Page header={<Header title={title} subtitle={subtitle} />}>
+      {above}
+      <Card gap={14}>{children}</Card>
+      <SubmitButton {...submit} />
+      {below}
+    </Page>
+  </Form>
+);
+
+export default AccountForm;

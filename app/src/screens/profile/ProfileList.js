@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ListPage from '../../components/ListPage';
+import Segments from '../../components/Segments';
+import { useKeptFresh } from '../../hooks/useKeptFresh';
+import { useOrdersInfiniteQuery } from '../../store/orders';
+import { usePostsOfInfiniteQuery } from '../../store/posts';
+import RecentDeals from '../deals/RecentDeals';
+import TrustCard from '../deals/TrustCard';
+import PostCard from '../home/PostCard';
+import OrderCard from '../market/OrderCard';
+import FollowButton from './FollowButton';
+import Introduction from './Introduction';
+import ProfileHeader from './ProfileHeader';
+import { useProfileLine } from './useProfileLine';
+
+const TABS = {
+  orders: {
+    icon: 'storefront-outline',
+    form: 'OrderForm',
+    render: order => <OrderCard order={order} showStatus />,
+  },
+  posts: {
+    icon: 'chatbubbles-outline',
+    form: 'PostForm',
+    render: post => <PostCard post={post} />,
+  },
+};
+
+/** A profile that has loaded: who the person is, their trust, and then their orders or their posts. */
+const ProfileList = ({ query, isOwn, actions }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = query.currentData;
+  const { username } = profile;
+  const line = useProfileLine(profile);
+  const [tab, setTab] = useState('orders');
+  const list = {
+    orders: useOrdersInfiniteQuery({ owner: username }),
+    posts: usePostsOfInfiniteQuery(username, { skip: tab !== 'posts' }),
+  }[tab];
+  useKeptFresh(query);
+
+  const { icon, form, render } = TABS[tab];
+  const create = {
+    kind: 'secondary',
+    label: t(`profile.${tab}.create`),
+    onPress: () => navigation.navigate(form),
+  };
+
+  return (
+    <ListPage
+      header={
+        <ProfileHeader
+          person={profile}
+          title={username}
+          subtitle={line}
+          actions={actions}
+        />
+      }
+      query={list}
+      onRefresh={() => Promise.all([query.refetch(), list.refetch()])}
+      renderItem={render}
+      top={
+        <>
+          <Introduction profile={profile} />
+          <TrustCard profile={profile} isOwn={isOwn} />
+          {isOwn ? (
+            <Button
+              kind="secondary"
+              icon="create-outline"
+              label={t('account.edit.title')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          ) : (
+            <FollowButton profile={profile} isReloading={query.isFetching} />
+          )}
+          <RecentDeals username={username} />
+          <Segments
+            label={t('profile.activity')}
+            options={Object.keys(TABS).map(value => ({
+              value,
+              label: t(`profile.${value}.title`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={icon}
+          title={t(`profile.${tab}.none`)}
+          action={isOwn && create}
+        />
+      }
+    />
+  );
+};
+
+export default ProfileList;
