@@ -14,28 +14,32 @@ export const isLocal = (series, province) =>
 
 const compare = (a, b) => (a > b) - (a < b);
 
-const byPreference = province => (a, b) =>
-  isLocal(b, province) - isLocal(a, province) ||
-  LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) ||
-  isNationwide(b) - isNationwide(a) ||
-  compare(b.latestDate, a.latestDate) ||
-  b.pointCount - a.pointCount ||
-  compare(a.id, b.id);
-
-/** Of one crop's series, the one whose price stands for the crop in a province; undefined when there are none. */
-export const chooseHeadline = (allSeries, province) => {
-  if (allSeries.length === 0) return undefined;
-  const national = allSeries.filter(series => series.source === 'national');
-  const candidates = national.length > 0 ? national : allSeries;
-  const cutOff = monthsBefore(freshestDate(candidates), MAX_MONTHS_BEHIND);
-  return candidates
-    .filter(series => series.latestDate >= cutOff)
-    .sort(byPreference(province))[0];
-};
-
 /** The latest date among series, or an empty text, which sorts before every date. */
 export const freshestDate = allSeries =>
   allSeries.reduce(
     (date, { latestDate }) => (latestDate > date ? latestDate : date),
     '',
   );
+
+/** Series from the most to the least telling for a province. Those that lag far behind the freshest come last. */
+export const rankSeries = (allSeries, province) => {
+  if (allSeries.length === 0) return [];
+  const cutOff = monthsBefore(freshestDate(allSeries), MAX_MONTHS_BEHIND);
+  const lags = series => series.latestDate < cutOff;
+  return [...allSeries].sort(
+    (a, b) =>
+      lags(a) - lags(b) ||
+      isLocal(b, province) - isLocal(a, province) ||
+      LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) ||
+      isNationwide(b) - isNationwide(a) ||
+      compare(b.latestDate, a.latestDate) ||
+      b.pointCount - a.pointCount ||
+      compare(a.id, b.id),
+  );
+};
+
+/** Of one crop's series, the one whose price stands for the crop in a province; undefined when there are none. */
+export const chooseHeadline = (allSeries, province) => {
+  const national = allSeries.filter(series => series.source === 'national');
+  return rankSeries(national.length > 0 ? national : allSeries, province)[0];
+};

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@feria/domain/time';
 import { insertion, sql } from '../platform/sql.js';
+import { importPrices, typedFile, withFile } from '../testing/prices.js';
+import { runFeria } from '../testing/processes.js';
 import { startTestServer } from '../testing/testServer.js';
 import { sendPriceAlerts } from './alerts.js';
-import { importPrices } from '../testing/prices.js';
 
 const [GUAYAS, LOS_RIOS] = ['09', '12'];
 
@@ -133,4 +134,33 @@ test('every watcher is alerted when there are more than one batch holds', async 
     await db.get(sql`SELECT count(*) AS sent FROM notifications`),
     { sent: 450 },
   );
+});
+
+test('an import by another process alerts, and shows in the very next request', async t => {
+  const { watcher, guest, storage } = await setUp(t);
+  const ana = await watcher('ana', 5);
+  const listedPrice = async () =>
+    (await guest.get('/crops')).body.items.find(crop => crop.id === 'maiz-duro')
+      .latestPrice;
+  assert.equal(await listedPrice(), 20);
+
+  const { code, stderr } = await withFile(
+    typedFile([maize('2026-03', 25)]),
+    file => runFeria(['prices', 'import', file], storage.env),
+  );
+  assert.equal(code, 0, stderr);
+  assert.equal(await listedPrice(), 25);
+  assert.deepEqual(await ana.changes(), [25]);
+});
+
+test('the starter prices are not news at the first import', async t => {
+  const server = await startTestServer(t, { starterPrices: true });
+  const ana = await server.signUp('ana');
+  await ana.put('/crops/cacao-mezclado/watch', {
+    alertPct: 1,
+    province: LOS_RIOS,
+  });
+
+  await importPrices(server.context, [maize('2026-03', 15)]);
+  assert.deepEqual((await ana.get('/notifications')).body.items, []);
 });

@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { round } from '@feria/domain/format';
 import { PROVINCES } from '@feria/domain/places';
+import { importPrices } from '../testing/prices.js';
 import { startTestServer } from '../testing/testServer.js';
 import { CROPS } from './catalogue.js';
 import { referenceFor } from './reference.js';
-import { importPrices } from '../testing/prices.js';
 
 const [GUAYAS, LOS_RIOS, LOJA] = ['09', '12', '11'];
 

@@ -1,4 +1,3 @@
-import { directionOf, isOutdated } from '@feria/domain/prices';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
@@ -6,41 +5,22 @@ import Price from '../../components/Price';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useFormat } from '../../hooks/useFormat';
 import ChangeBadge from './ChangeBadge';
 import PeriodNote from './PeriodNote';
-import { useSeriesText } from './useSeriesText';
-
-const useSpokenPrice = ({ title, detail, series, unit }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const text = useSeriesText();
-  const { latestPrice, latestDate, changePct } = series;
-  return [
-    title,
-    t('prices.spoken.price', {
-      price: format.money(latestPrice),
-      per: t(`prices.per.${unit}`),
-    }),
-    changePct !== null &&
-      t(`prices.spoken.${directionOf(changePct)}`, {
-        percent: format.number(Math.abs(changePct), 1),
-      }),
-    detail,
-    text.period(series),
-    text.publisher(series),
-    isOutdated(latestDate, Date.now()) && t('prices.outdated'),
-  ]
-    .filter(Boolean)
-    .join('. ');
-};
 
 /** A series' latest price and change, as one button. `as` is Card where it stands alone on the page. */
-const PriceLine = ({ as: Frame = Touchable, onPress, children, ...line }) => {
+const PriceLine = ({
+  as: Frame = Touchable,
+  title,
+  detail,
+  series,
+  unit,
+  onPress,
+  children,
+}) => {
   const { t } = useTranslation();
-  const { title, detail, series, unit } = line;
   return (
-    <Frame label={useSpokenPrice(line)} onPress={onPress}>
+    <Frame onPress={onPress}>
       <Row wrap>
         <Column style={styles.words}>
           <Text variant="strong">{title}</Text>
@@ -53,7 +33,7 @@ const PriceLine = ({ as: Frame = Touchable, onPress, children, ...line }) => {
         <Column gap={4} style={styles.figures}>
           <Price
             dollars={series.latestPrice}
-            suffix={`/${t(`prices.units.${unit}`)}`}
+            suffix={t(`market.per.${unit}`)}
           />
           <ChangeBadge change={series.changePct} style={styles.change} />
         </Column>

@@ -11,12 +11,12 @@ import ListPage from '../../components/ListPage';
 import SearchBar from '../../components/SearchBar';
 import SectionTitle from '../../components/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../i18n/dotted';
 import Bell from '../notifications/Bell';
 import CropLine from './CropLine';
 import PriceNotices from './PriceNotices';
 import ProvinceSheet from './ProvinceSheet';
 import { usePriceList } from './usePriceList';
-import { dotted } from './useSeriesText';
 
 const PricesScreen = () => {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ const PricesScreen = () => {
   const [category, setCategory] = useState(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const list = usePriceList({ text, category });
-  const province = provinceByCode(list.province)?.name;
+  const province = provinceByCode(list.province)?.name ?? 'Ecuador';
   const dataDate = freshestDate(list.crops);
   const chooseProvince = () => setIsChoosing(true);
 
@@ -56,8 +56,8 @@ const PricesScreen = () => {
         onChange={setText}
         action={{
           icon: 'location',
-          text: province ?? 'Ecuador',
-          label: `${t('prices.yourProvince')}: ${province ?? t('prices.wholeCountry')}`,
+          text: province,
+          label: `${t('prices.yourProvince')}: ${province}`,
           onPress: chooseProvince,
         }}
       />

@@ -3,8 +3,9 @@ import Card from '../../components/Card';
 import Price from '../../components/Price';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { dotted } from '../../i18n/dotted';
 import OutdatedBadge from './OutdatedBadge';
-import { dotted, useSeriesText } from './useSeriesText';
+import { useSeriesText } from './useSeriesText';
 
 /** The official price beside an asking price, as `dollars` per `unitLabel` ("/quintal"). It passes no verdict. */
 const ReferenceCard = ({ reference, dollars, unitLabel, onPress }) => {
