@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { formatInstant } from '@feria/domain/format';
 import { act, screen } from '@testing-library/react-native';
-import { postOrder } from '../../../server/orders/testOrders';
+import { postOrder } from '../../../server/testing/orders';
 import { closeApp, openApp, press, type } from '../testing/app';
 import { device } from '../testing/device';
 import { withServer } from '../testing/server';

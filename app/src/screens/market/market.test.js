@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { postOrder } from '../../../../server/orders/testOrders';
+import { postOrder } from '../../../../server/testing/orders';
 import { choose, openApp, press } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';

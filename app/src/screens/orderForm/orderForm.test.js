@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { postOrder } from '../../../../server/orders/testOrders';
+import { postOrder } from '../../../../server/testing/orders';
 import { choose, openApp, press, select, type } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';
