@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Avatar from './Avatar';
 import ListRow from './ListRow';
 import PressBadge from './PressBadge';
+import Row from './Row';
+import Text from './Text';
 import TrustMark from './TrustMark';
 
 /** Who someone is, with their trust score. It opens their profile unless given `onPress`. Null is a deleted account. */
-const PersonRow = ({ person, ...row }) => {
+const PersonRow = ({ person, subtitle, ...row }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!person)
@@ -14,7 +17,7 @@ const PersonRow = ({ person, ...row }) => {
       <ListRow
         left={<Avatar />}
         title={t('common.deletedUser')}
-        subtitle={row.subtitle}
+        subtitle={subtitle}
       />
     );
   return (
@@ -25,9 +28,18 @@ const PersonRow = ({ person, ...row }) => {
       onPress={() => navigation.push('Profile', { username: person.username })}
       {...row}
     >
-      {person.isPress && <PressBadge />}
+      <Row wrap gap={6}>
+        {person.isPress && <PressBadge />}
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="soft" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 };
+
+const styles = StyleSheet.create({ subtitle: { flexShrink: 1 } });
 
 export default PersonRow;

@@ -23,7 +23,9 @@ export const {
   endpoints: build => ({
     comments: build.infiniteQuery({
       ...pagedList('/comments'),
-      providesTags: ['Comment'],
+      providesTags: (_pages, _error, { targetId }) => [
+        { type: 'Comment', id: targetId },
+      ],
       extraOptions: KEPT_OFFLINE,
     }),
     createComment: build.mutation({

@@ -21,7 +21,7 @@ const postsApi = api.injectEndpoints({
     ),
     post: build.query({
       query: postId => `/posts/${encodeURIComponent(postId)}`,
-      providesTags: ['Post'],
+      providesTags: (_post, _error, id) => [{ type: 'Post', id }],
       extraOptions: KEPT_OFFLINE,
     }),
     createPost: build.mutation({

@@ -20,6 +20,7 @@ const TextField = ({
   prefix,
   suffix,
   secret,
+  short,
   style,
   ...inputProps
 }) => {
@@ -50,7 +51,11 @@ const TextField = ({
             field.onBlur?.();
           }}
           placeholderTextColor={colors.soft}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            short && styles.short,
+          ]}
           {...(secret && {
             secureTextEntry: !isShown,
             autoCapitalize: 'none',
@@ -91,6 +96,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 12,
     textAlignVertical: 'top',
   },
+  short: { minHeight: 72 },
   eye: { marginRight: -10 },
 }));
 

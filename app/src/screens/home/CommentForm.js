@@ -24,6 +24,7 @@ const CommentForm = ({ target }) => {
   return (
     <Form form={form}>
       <CountedText
+        short
         label={t('community.comments.yours')}
         limit={COMMENT_LIMITS.characters}
         editable={!form.isSubmitting}

@@ -13,7 +13,7 @@ const CountedText = ({ limit, ...field }) => {
     used: format.number(used),
     limit: format.number(limit),
   });
-  return <TextField multiline name="text" hint={hint} {...field} />;
+  return <TextField multiline name="text" hint={used > 0 && hint} {...field} />;
 };
 
 export default CountedText;

@@ -58,7 +58,7 @@ const PostCard = ({ post }) => {
         )}
       </Touchable>
       <Divider />
-      <Row wrap>
+      <Row wrap gap={0} style={styles.actions}>
         <LikeButton post={post} />
         <Button
           small
@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingBottom: 6,
   },
+  // Into the card's padding, so that both fit on one line of a narrow phone.
+  actions: { marginHorizontal: -11 },
   photo: { height: 180, borderRadius: RADIUS.tile },
 });
 

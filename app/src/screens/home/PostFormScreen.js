@@ -32,7 +32,9 @@ const PostFormScreen = ({ navigation }) => {
       const post = await withPhotos(form, photos =>
         createPost({ ...values, isNews, photos, requestKey }).unwrap(),
       );
-      navigation.replace('Post', { postId: post.id });
+      // She may have left during a slow upload, and then another screen would be the one replaced.
+      if (navigation.isFocused())
+        navigation.replace('Post', { postId: post.id });
     },
   });
 

@@ -32,7 +32,7 @@ const PostScreen = ({ navigation, route }) => {
             onHeader
             type="post"
             item={post}
-            onDeleted={navigation.goBack}
+            onDeleted={() => navigation.isFocused() && navigation.goBack()}
           />
         )
       }
