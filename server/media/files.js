@@ -8,12 +8,14 @@ export const newName = () => randomBytes(10).toString('hex');
 /** Where a file lies inside the media folder: spread over 256 folders, so that none grows huge. */
 export const storedPath = fileName => `${fileName.slice(0, 2)}/${fileName}`;
 
-const filesOf = (mediaDir, name) =>
+export const filesOf = (mediaDir, name) =>
   [`${name}.jpg`, `${name}-s.jpg`].map(fileName =>
     path.join(mediaDir, storedPath(fileName)),
   );
 
-const syncFolder = async folder => {
+export const syncFolder = async folder => {
+  // Windows cannot sync a folder.
+  if (process.platform === 'win32') return;
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());
 };
@@ -25,8 +27,6 @@ export const writePhoto = async (mediaDir, name, { full, thumbnail }) => {
   await mkdir(folder, { recursive: true });
   await writeFile(fullFile, full, { flush: true });
   await writeFile(thumbnailFile, thumbnail, { flush: true });
-  // Windows cannot sync a folder.
-  if (process.platform === 'win32') return;
   await syncFolder(folder);
   await syncFolder(mediaDir);
 };

@@ -22,9 +22,9 @@ export const openContext = async ({
   return { config, clock, log, db: await openDatabase(config, { log }) };
 };
 
-/** Runs one command against the configured database, then closes it. */
-export const withContext = async work => {
-  const context = await openContext();
+/** Runs one command against the configured database, or that of `config`, then closes it. */
+export const withContext = async (work, config) => {
+  const context = await openContext({ config });
   try {
     return await work(context);
   } finally {

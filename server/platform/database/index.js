@@ -1,9 +1,11 @@
 import { migrate } from './migrate.js';
 
-const connect = async ({ databaseUrl, databaseFile }, options) =>
-  databaseUrl
-    ? (await import('./postgres.js')).openPostgres(databaseUrl, options)
-    : (await import('./sqlite.js')).openSqlite(databaseFile, options);
+const engineOf = ({ databaseUrl }) =>
+  databaseUrl ? import('./postgres.js') : import('./sqlite.js');
+
+/** Whether a Feria process has the configured database open. Ask before opening it. */
+export const isDatabaseInUse = async config =>
+  (await engineOf(config)).isInUse(config);
 
 /**
  * Opens and migrates the configured database. Both engines give the same handle:
@@ -12,10 +14,12 @@ const connect = async ({ databaseUrl, databaseFile }, options) =>
  * - `transaction(async tx => …)`: `tx` has those three, and is where a write may use RETURNING. It adds
  *   `lock(name)`, held until the end, and `signal(channel, payload)`, sent to every process on commit.
  *   The function may run again after a deadlock, so it must touch nothing but `tx`.
+ * - `snapshot(async reader => …)`: reads that all see one instant, and hold up no writer. `reader` adds
+ *   `batches(query, size)`, which goes through any number of rows in bounded memory.
  * - `listen(channel, payload => …)` and `close()`.
  */
 export const openDatabase = async (config, { log }) => {
-  const db = await connect(config, { log });
+  const db = (await engineOf(config)).open(config, { log });
   try {
     await migrate(db);
   } catch (error) {

@@ -3,6 +3,7 @@ import { sql } from '../sql.js';
 import { createListener } from './postgresListener.js';
 import { bindable, rowReader } from './rows.js';
 
+const APPLICATION = 'feria';
 const MAX_PREPARED = 500;
 const MAX_PREPARED_LENGTH = 4000;
 const DEADLOCK = '40P01';
@@ -38,13 +39,43 @@ const createExecutor = () => {
   };
 };
 
-export const openPostgres = (url, { log }) => {
-  const settings = {
-    connectionString: url,
-    types,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-  };
+const settingsFor = ({ databaseUrl }) => ({
+  connectionString: databaseUrl,
+  application_name: APPLICATION,
+  types,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
+
+async function* readBatches(client, { text, values }, size) {
+  await client.query(`DECLARE batches CURSOR FOR ${text}`, bindable(values));
+  for (;;) {
+    const { rows, fields } = await client.query({
+      text: `FETCH ${size} FROM batches`,
+      rowMode: 'array',
+    });
+    if (rows.length === 0) break;
+    yield rows.map(rowReader(fields.map(field => field.name)));
+  }
+  await client.query('CLOSE batches');
+}
+
+/** A server always has a connection open: the one that listens for signals. */
+export const isInUse = async config => {
+  const client = new pg.Client(settingsFor(config));
+  await client.connect();
+  const { rowCount } = await client
+    .query(
+      sql`SELECT 1 FROM pg_stat_activity
+        WHERE datname = current_database() AND application_name = ${APPLICATION} AND pid <> pg_backend_pid()`,
+    )
+    .finally(() => client.end());
+  return rowCount > 0;
+};
+
+export const open = (config, { log }) => {
+  const settings = settingsFor(config);
   const pool = new pg.Pool({ ...settings, max: 10, idleTimeoutMillis: 60_000 });
   // Without a listener, a dropped connection would end the process. Its queries fail by themselves.
   pool.on('connect', client => client.on('error', () => {}));
@@ -62,6 +93,7 @@ export const openPostgres = (url, { log }) => {
 
   const transactionOn = client => ({
     ...queriesOn(client),
+    batches: (query, size) => readBatches(client, query, size),
     exec: script => client.query(script),
     lock: name =>
       execute(client, sql`SELECT pg_advisory_xact_lock(hashtext(${name}))`),
@@ -72,11 +104,11 @@ export const openPostgres = (url, { log }) => {
       ),
   });
 
-  const attempt = async work => {
+  const attempt = async (work, begin = 'BEGIN') => {
     const client = await pool.connect();
     let broken;
     try {
-      await client.query('BEGIN');
+      await client.query(begin);
       const result = await work(transactionOn(client));
       await client.query('COMMIT');
       return result;
@@ -101,6 +133,8 @@ export const openPostgres = (url, { log }) => {
     engine: 'postgres',
     ...queriesOn(pool),
     transaction,
+    snapshot: work =>
+      attempt(work, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY'),
     listen: listener.listen,
     close: async () => {
       await listener.stop();

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
@@ -33,14 +33,49 @@ const queriesOn = connection => {
   };
   return {
     all,
+    *batches(query, size) {
+      const { statement, read } = prepared.memo(query.sql);
+      let batch = [];
+      for (const values of statement.iterate(bindable(query.values))) {
+        if (batch.push(read(values)) < size) continue;
+        yield batch;
+        batch = [];
+      }
+      if (batch.length > 0) yield batch;
+    },
     get: async query => (await all(query))[0],
     run: async query =>
       prepared.memo(query.sql).statement.run(bindable(query.values)).changes,
   };
 };
 
+const readSnapshot = async (file, work) => {
+  const connection = connect(file);
+  try {
+    connection.exec('BEGIN');
+    return await work(queriesOn(connection));
+  } finally {
+    connection.close();
+  }
+};
+
+/** Every open connection to a WAL file holds a shared lock, so an exclusive one is granted only when there is none. */
+export const isInUse = ({ databaseFile }) => {
+  if (!existsSync(databaseFile)) return false;
+  const connection = new Database(databaseFile, { timeout: 0 });
+  try {
+    connection.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE');
+    return false;
+  } catch (error) {
+    if (error.code === 'SQLITE_BUSY') return true;
+    throw error;
+  } finally {
+    connection.close();
+  }
+};
+
 /** Readers have their own connection, so they never see or wait for an open transaction. */
-export const openSqlite = (file, { log }) => {
+export const open = ({ databaseFile: file }, { log }) => {
   mkdirSync(path.dirname(file), { recursive: true });
   const writer = connect(file);
   const reader = connect(file);
@@ -66,6 +101,7 @@ export const openSqlite = (file, { log }) => {
     get,
     run: query => transaction(() => writes.run(query)),
     transaction,
+    snapshot: work => readSnapshot(file, work),
     listen: signals.listen,
     close: async () => {
       await queue.drained();
