@@ -30,7 +30,7 @@ story('acceptance check 6: completion confirmed', async ({ server, open }) => {
   const buyer = await open('panel', { user: luis });
   await see(buyer, 'Aún no tienes anuncios');
 
-  await press(seller, 'Marcar como completado');
+  await press(seller, 'Marcar completado');
   await see(seller, /Comentó: ahora\s+Te contactó: ahora/);
   await inspect(seller, 'deal-picker');
   await press(seller, /acopio_luis/);
@@ -63,7 +63,7 @@ story('acceptance check 7: completion declined', async ({ server, open }) => {
   await see(buyer, 'Falta tu respuesta');
   await inspect(buyer, 'order-with-deal');
   await press(buyer, /Trato por confirmar/);
-  await see(buyer, 'Puedes responder hasta');
+  await see(buyer, 'Responde antes del');
   await inspect(buyer, 'deal-to-confirm');
   await press(buyer, 'Rechazar');
   await press(buyer, 'No hubo trato');
@@ -99,7 +99,7 @@ story(
 
     const visitor = await open('usuario/finca_rosa', TALL);
     await see(visitor, /con 2 personas distintas · 8 cada uno\s+1 no suma/);
-    await see(visitor, 'confianza de 18 a 26');
+    await see(visitor, 'no sumó: misma persona');
     await inspect(visitor, 'trust-public');
 
     const own = await open('perfil', { user: rosa, ...TALL });

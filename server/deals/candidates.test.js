@@ -9,10 +9,10 @@ import {
   commentOn,
   confirmedDeal,
   pendingDeal,
-  startMarket,
   statusOf,
   succeeded,
 } from './testDeals.js';
+import { startMarket } from './testMarket.js';
 
 const candidatesOf = (owner, order, query = '') =>
   succeeded(owner.get(`/orders/${order.id}/candidates${query}`));

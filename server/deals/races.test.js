@@ -11,10 +11,10 @@ import {
   commentOn,
   noticeTypesOf,
   pendingDeal,
-  startMarket,
   statusOf,
   succeeded,
 } from './testDeals.js';
+import { startMarket } from './testMarket.js';
 import { timeOutRequests } from './timeouts.js';
 
 const ROUNDS = 8;

@@ -11,10 +11,10 @@ import {
   noticesOf,
   noticeTypesOf,
   pendingDeal,
-  startMarket,
   statusOf,
   succeeded,
 } from './testDeals.js';
+import { startMarket } from './testMarket.js';
 
 test('acceptance 6, completion confirmed: the order is completed and both scores rise by 8', async t => {
   const { ana, beto, scoresOf } = await startMarket(t);

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { postOrder } from '../orders/testOrders.js';
-import { startTestServer } from '../testing/testServer.js';
 
 /** The body of an answer that must have succeeded. */
 export const succeeded = async call => {
@@ -49,19 +48,3 @@ export const noticesOf = async user =>
 
 export const noticeTypesOf = async user =>
   (await noticesOf(user)).map(notice => notice.type);
-
-/** A server with three traders. Scores are read as a guest, since a signed-in request counts as activity. */
-export const startMarket = async t => {
-  const server = await startTestServer(t);
-  const profileOf = user =>
-    succeeded(server.guest.get(`/users/${user.username}`));
-  return {
-    ...server,
-    ana: await server.signUp('ana'),
-    beto: await server.signUp('beto'),
-    carla: await server.signUp('carla'),
-    profileOf,
-    scoresOf: (...users) =>
-      Promise.all(users.map(async user => (await profileOf(user)).trustScore)),
-  };
-};

@@ -8,10 +8,10 @@ import { PASSWORD } from '../testing/client.js';
 import {
   confirmedDeal,
   pendingDeal,
-  startMarket,
   statusOf,
   succeeded,
 } from './testDeals.js';
+import { startMarket } from './testMarket.js';
 import { recountAllTrust } from './trust.js';
 
 test('a pair’s deals on days 0, 20 and 30 count yes, no and yes, whoever owns the order', async t => {

@@ -1,6 +1,6 @@
 import { api, KEPT_OFFLINE, pagedList } from './api';
 
-const RECENT_DEALS = 5;
+const RECENT_DEALS = 3;
 
 /** A step of a deal. Its answer is shown at once, without waiting for the lists that it outdates. */
 const dealStep = query => ({

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import PersonRow from '../../components/PersonRow';
+import Row from '../../components/Row';
+import TrustMark from '../../components/TrustMark';
 import { useFormat } from '../../hooks/useFormat';
 import PointsNote from './PointsNote';
 
@@ -17,6 +20,12 @@ const CandidateCard = ({ candidate, ...press }) => {
       <PersonRow
         person={candidate}
         subtitle={touches.join('\n')}
+        right={
+          <Row gap={4}>
+            <TrustMark large score={candidate.trustScore} />
+            <Icon name="chevron-forward" />
+          </Row>
+        }
         onPress={undefined}
       />
       {candidate.pairCountsAgainAt && (

@@ -16,7 +16,7 @@ const DealRow = ({ deal }) => {
       onPress={() => navigation.push('Deal', { completionId: deal.id })}
     >
       <Text variant="label" color="soft">
-        {deal.status === 'requested' ? say('until') : date}
+        {deal.status === 'requested' ? say('before') : date}
       </Text>
     </ListRow>
   );

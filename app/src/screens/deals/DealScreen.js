@@ -11,6 +11,7 @@ import Nudge from './Nudge';
 import ScoreEffect from './ScoreEffect';
 
 const isWaiting = deal => deal.status === 'requested';
+const footerOf = deal => isWaiting(deal) && <DealActions deal={deal} />;
 
 const DealScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ const DealScreen = ({ route }) => {
     <Page
       query={query}
       header={<Header title={t('deals.title')} />}
-      footer={deal => isWaiting(deal) && <DealActions deal={deal} />}
+      footer={footerOf}
     >
       {deal => (
         <>

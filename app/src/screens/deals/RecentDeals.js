@@ -1,3 +1,4 @@
+import { TRUST } from '@feria/domain/trust';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
@@ -17,7 +18,7 @@ const ConfirmedDeal = ({ deal }) => {
   const effect = t(
     deal.isCounted ? 'deals.recent.counted' : 'deals.recent.uncounted',
     {
-      ...deal.score,
+      points: TRUST.perDeal,
       date: format.instant(deal.resolvedAt),
     },
   );

@@ -24,7 +24,7 @@ const ScoreEffect = ({ deal }) => {
     score && (
       <PointsLine
         title={title}
-        detail={t('deals.effect.change', score)}
+        detail={t(`deals.effect.${gainOf(score) ? 'change' : 'same'}`, score)}
         points={gainOf(score)}
       />
     );

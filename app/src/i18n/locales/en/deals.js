@@ -37,16 +37,16 @@ export default {
       counterparty: 'The order stopped being available.',
     },
   },
-  until: 'Until {{date}}',
+  before: 'Before {{date}}',
   deadline: {
     owner:
-      'They have until {{date}}. Meanwhile your order is not shown in the Marketplace.',
-    counterparty: 'You can answer until {{date}}.',
+      'They must answer before {{date}}. Meanwhile your order is not shown in the Marketplace.',
+    counterparty: 'Answer before {{date}}.',
   },
   wouldCount:
     'Once confirmed, it adds {{points}} trust points for each of you.',
   wouldNotCount:
-    'This deal will add no points: you two had one counted less than 30 days ago. They count again from {{date}}.',
+    'This deal will add no points: you two had one counted less than 30 days ago. They count again after {{date}}.',
   onOrder: {
     owner: 'Send a reminder or withdraw the request.',
     counterparty: 'Your answer is missing. Tap to confirm or decline.',
@@ -91,17 +91,18 @@ export default {
     title: 'Remind them to confirm',
     text: 'They will only see your request when they open Feria. Send them this message:',
     message:
-      'Hello, {{name}}. Could you confirm our deal “{{title}}” on Feria? You have until {{date}}: {{link}}',
+      'Hello, {{name}}. Could you confirm our deal “{{title}}” on Feria? You can do it before {{date}}: {{link}}',
     button: 'Send a reminder',
     copied: 'Message copied. Paste it into your chat.',
   },
   effect: {
     you: 'You',
     change: 'from {{before}} to {{after}}',
+    same: 'stayed at {{after}}',
     counted: 'This deal added {{points}} points for each of you.',
     held: 'This deal added {{points}} points for each of you, but a score only moves between 0 and 100.',
     tooSoon:
-      'The deal is on record but added no points: with the same person only one counts every 30 days. They count again from {{date}}.',
+      'The deal is on record but added no points: with the same person only one counts every 30 days. They count again after {{date}}.',
     unconfirmed:
       'It did not change for either of you: only confirmed deals count.',
   },
@@ -145,7 +146,7 @@ export default {
   },
   recent: {
     title: 'Recent deals',
-    counted: '{{date}} · trust from {{before}} to {{after}}',
+    counted: '{{date}} · added {{points}} points',
     uncounted: '{{date}} · added nothing: same person within 30 days',
     caveat:
       'Each deal is confirmed by its two parties. Feria sees neither the delivery nor the payment.',

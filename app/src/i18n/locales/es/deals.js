@@ -40,15 +40,15 @@ export default {
       counterparty: 'El anuncio dejó de estar disponible.',
     },
   },
-  until: 'Hasta el {{date}}',
+  before: 'Antes del {{date}}',
   deadline: {
     owner:
-      'Tiene hasta el {{date}}. Mientras tanto, tu anuncio no sale en el Mercado.',
-    counterparty: 'Puedes responder hasta el {{date}}.',
+      'Debe responder antes del {{date}}. Mientras tanto, tu anuncio no sale en el Mercado.',
+    counterparty: 'Responde antes del {{date}}.',
   },
   wouldCount: 'Al confirmarse, suma {{points}} puntos de confianza a cada uno.',
   wouldNotCount:
-    'Este trato no dará puntos: ustedes ya sumaron uno hace menos de 30 días. Vuelven a sumar desde el {{date}}.',
+    'Este trato no dará puntos: ustedes ya sumaron uno hace menos de 30 días. Vuelven a sumar después del {{date}}.',
   onOrder: {
     owner: 'Recuérdale que confirme o retira la solicitud.',
     counterparty: 'Falta tu respuesta. Toca para confirmar o rechazar.',
@@ -93,17 +93,18 @@ export default {
     title: 'Recuérdale que confirme',
     text: 'Solo verá tu solicitud cuando abra Feria. Mándale este mensaje:',
     message:
-      'Hola, {{name}}. ¿Me confirmas en Feria nuestro trato «{{title}}»? Tienes hasta el {{date}}: {{link}}',
+      'Hola, {{name}}. ¿Me confirmas en Feria nuestro trato «{{title}}»? Puedes hacerlo antes del {{date}}: {{link}}',
     button: 'Enviar recordatorio',
     copied: 'Mensaje copiado. Pégalo en su chat.',
   },
   effect: {
     you: 'Tú',
     change: 'de {{before}} a {{after}}',
+    same: 'quedó en {{after}}',
     counted: 'Este trato sumó {{points}} puntos a cada uno.',
     held: 'Este trato sumó {{points}} puntos a cada uno, pero el puntaje solo se mueve entre 0 y 100.',
     tooSoon:
-      'El trato quedó registrado, pero no dio puntos: con la misma persona solo suma uno cada 30 días. Vuelven a sumar desde el {{date}}.',
+      'El trato quedó registrado, pero no dio puntos: con la misma persona solo suma uno cada 30 días. Vuelven a sumar después del {{date}}.',
     unconfirmed:
       'No cambió para ninguno de los dos: solo suman los tratos confirmados.',
   },
@@ -147,7 +148,7 @@ export default {
   },
   recent: {
     title: 'Tratos recientes',
-    counted: '{{date}} · confianza de {{before}} a {{after}}',
+    counted: '{{date}} · sumó {{points}} puntos',
     uncounted: '{{date}} · no sumó: misma persona antes de 30 días',
     caveat:
       'Cada trato lo confirman las dos personas. Feria no ve la entrega ni el pago.',
