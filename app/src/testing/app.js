@@ -29,6 +29,10 @@ export const closeApp = async () => {
   store.dispatch(api.util.resetApiState());
 };
 
+// A real server answers in its own time, outside any act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 afterEach(closeApp);
 
 /** Starts the whole app, again if it is running, on the screen that `link` names and signed in as `user`. */

@@ -19,15 +19,15 @@ const refuseUnstorable = (input = {}) => {
 
 /** What holds for the input of every route, whatever its schema says. */
 export const checkRequestInput = app => {
-  // Many clients name JSON as the type of a POST that has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) =>
-      body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  app.removeContentTypeParser('text/plain');
+
+  // Many clients name a type even for a POST that has no body.
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody =
+      headers['transfer-encoding'] || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
 
   app.addHook('preValidation', (request, _reply, done) => {
     if (request.routeOptions.schema?.body) request.body ??= {};

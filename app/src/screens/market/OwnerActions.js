@@ -39,7 +39,7 @@ const OwnerActions = ({ order: { id: orderId, status, contactPhone } }) => {
     )
       return;
     showToast(t('market.owner.deleted'), 'good');
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   const buttons = {

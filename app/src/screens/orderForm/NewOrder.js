@@ -39,7 +39,7 @@ const NewOrder = ({ header, seed }) => {
   const save = async (order, requestKey) => {
     const { id } = await createOrder({ ...order, requestKey }).unwrap();
     showToast(t('orderForm.published'), 'good');
-    navigation.replace('Order', { orderId: id });
+    if (navigation.isFocused()) navigation.replace('Order', { orderId: id });
   };
 
   return (

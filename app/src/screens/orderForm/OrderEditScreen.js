@@ -17,7 +17,7 @@ const OrderEditScreen = ({ route, navigation }) => {
   const save = async order => {
     await editOrder({ ...order, id: orderId }).unwrap();
     showToast(t('orderForm.saved'), 'good');
-    navigation.popTo('Order', { orderId });
+    if (navigation.isFocused()) navigation.popTo('Order', { orderId });
   };
 
   return (
