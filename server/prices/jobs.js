@@ -22,7 +22,7 @@ const claimDailySync = async ({ db, clock }) => {
 
 /**
  * Starts `feria prices sync` and does not wait for it: in a process of its own, a large workbook takes neither the
- * server's time nor its memory. Its report joins the server's output.
+ * server's time nor its memory. Its report joins the server's log.
  */
 export const startDailySync = async context => {
   const { config, log } = context;
@@ -34,7 +34,7 @@ export const startDailySync = async context => {
     SIPA_URL: config.sipaUrl,
     PINK_SHEET_PAGE_URL: config.pinkSheetPageUrl,
   };
-  const stdio = ['ignore', 'inherit', 'inherit'];
+  const stdio = ['ignore', process.stderr.fd, process.stderr.fd];
   spawn(process.execPath, [CLI, 'prices', 'sync'], { env, stdio })
     .on('error', err => log.error({ err }, 'could not start the price sync'))
     .on('exit', code => {

@@ -5,7 +5,7 @@ import { seriesId } from './import/places.js';
 import { loadAllSeries, loadPoints } from './store.js';
 
 // A line of credits, then a line for each series with its points as [date, price, pack, packKg].
-const FILE = new URL('starterTable.jsonl', import.meta.url);
+export const STARTER_TABLE = new URL('starterTable.jsonl', import.meta.url);
 
 const CREDITS = {
   mag: 'Ministerio de Agricultura y Ganadería del Ecuador: SIPA and open data',
@@ -24,7 +24,7 @@ const pointsToKeep = (series, headline) => {
 };
 
 /** Writes the table from a database that holds the publishers' full files. Returns its number of series. */
-export const writeStarterTable = async (db, file = FILE) => {
+export const writeStarterTable = async (db, file = STARTER_TABLE) => {
   const allSeries = await loadAllSeries(db);
   allSeries.sort((a, b) => (a.id < b.id ? -1 : 1));
   const lines = [];
@@ -50,7 +50,9 @@ export const writeStarterTable = async (db, file = FILE) => {
 };
 
 export const readStarterTable = async () => {
-  const [, ...lines] = (await readFile(FILE, 'utf8')).trim().split('\n');
+  const [, ...lines] = (await readFile(STARTER_TABLE, 'utf8'))
+    .trim()
+    .split('\n');
   return lines
     .map(line => JSON.parse(line))
     .map(({ points, ...series }) => ({

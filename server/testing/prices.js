@@ -1,7 +1,12 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { collectPrices } from '../prices/import/collect.js';
 import { importFile } from '../prices/import/importFile.js';
+import { loadAllSeries, loadPoints } from '../prices/store.js';
+
+export const FARM_GATE =
+  'Año,Mes,Provincia,Producto,Presentación,Equivalencia,Unidad de Medida,Precio Promedio (USD),Precio Promedio (USD/KG)';
 
 /** Runs `work(file)` on a temporary file that holds `content`: text, bytes or a stream. */
 export const withFile = async (content, work) => {
@@ -44,3 +49,27 @@ export const typedFile = prices =>
 
 export const importPrices = (context, prices, options) =>
   importContent(context, typedFile(prices), options);
+
+/** What the importer reads from a file, or from a list of its lines, with each price as a line of text. */
+export const readPrices = async content => {
+  const { crops, ...rest } = await withFile(
+    Array.isArray(content) ? `${content.join('\n')}\n` : content,
+    file => collectPrices(file, { today: '2027-01-06', onProgress: () => {} }),
+  );
+  const prices = [...crops.values()]
+    .flatMap(ofCrop => [...ofCrop.values()])
+    .flatMap(({ id, rows }) =>
+      rows.map(row =>
+        [id, row.date, row.price, row.pack, row.packKg].join(' '),
+      ),
+    );
+  return { prices: prices.sort(), ...rest };
+};
+
+/** Every series' shown points, by its id. */
+export const shownPoints = async db => {
+  const points = {};
+  for (const series of await loadAllSeries(db))
+    points[series.id] = await loadPoints(db, series);
+  return points;
+};

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
 import { parse } from 'csv-parse';
-import { isNote } from './cells.js';
+import { isFilled, isNote } from './cells.js';
 
 const BATCH_ROWS = 2000;
 const MAX_ROW_BYTES = 64 * 1024;
@@ -60,11 +60,14 @@ export async function* readCsv(file, { head, tail }) {
   let line = 1;
   let previous, last;
   try {
-    for await (const record of readRecords(file, head)) {
-      previous = last;
-      last = { line, cells: record.map(cell => cell.trim()) };
+    const parser = readRecords(file, head);
+    for await (const record of parser) {
+      // The parser builds an error for each row that is not as wide as the first. Under a title, that triples the time.
+      parser.state.expectedRecordLength = record.length;
+      const row = { line, cells: record.map(cell => cell.trim()) };
       line += linesIn(record);
-      if (rows.push(last) < BATCH_ROWS) continue;
+      if (row.cells.some(isFilled)) [previous, last] = [last, row];
+      if (rows.push(row) < BATCH_ROWS) continue;
       yield { sheet: null, rows };
       rows = [];
     }
@@ -72,5 +75,5 @@ export async function* readCsv(file, { head, tail }) {
     throw CAUSES[error.code] ? new Error(CAUSES[error.code](error)) : error;
   }
   yield { sheet: null, rows };
-  if (last && !/\s/.test(tail.toString())) refuseCutOff(last, previous);
+  if (last && !/[\r\n]/.test(tail.toString())) refuseCutOff(last, previous);
 }
