@@ -23,7 +23,7 @@ export const NOTIFICATION_TYPES = {
   price_alert: byRef('prices', 'crop'),
 };
 
-/** The bell shows "99+", so nothing counts further. */
+/** Unread notifications are counted no further, so that the count stays cheap. */
 export const MOST_UNREAD = 100;
 
 /** How often the server speaks on an idle socket. A phone that hears nothing for twice as long has lost it. */

@@ -5,7 +5,9 @@ import { notify } from '../notifications/notify.js';
 export const tellParty = (tx, deal, { role, now }) =>
   notify(tx, {
     userId: deal[`${role}Id`],
-    actorId: deal[`${otherRole(role)}Id`],
+    // A cancellation names nobody: it must still show when the other party's account is what has gone.
+    actorId:
+      deal.expiryReason === 'cancelled' ? null : deal[`${otherRole(role)}Id`],
     type: `completion_${deal.status}`,
     refId: deal.id,
     data: {

@@ -63,7 +63,7 @@ test('marking as read leaves what arrived since, and is for the recipient alone'
   assert.equal(await unreadAfter('/notifications/read'), 0);
 });
 
-test('the unread count stops where the bell does', async t => {
+test('the unread count stops at its limit', async t => {
   const { tellMany, inbox } = await setUp(t);
   await tellMany(MOST_UNREAD + 2);
   assert.equal((await inbox()).unreadCount, MOST_UNREAD);

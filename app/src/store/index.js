@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { inboxSlice } from './inbox';
 import { likesSlice } from './likes';
 import { offlineCache, withRestoredAnswers } from './offlineCache';
 import { positionSlice } from './position';
@@ -26,6 +27,7 @@ export const openStore = async () => {
       session: persisted(sessionSlice, { whitelist: ['user'] }),
       settings: persisted(settingsSlice),
       drafts: persisted(draftsSlice),
+      inbox: persisted(inboxSlice),
       connection: connectionSlice.reducer,
       likes: likesSlice.reducer,
       position: positionSlice.reducer,

@@ -13,6 +13,7 @@ export const sessionEffects =
     const result = next(action);
     if (signedIn.match(action) && !action.payload.isResumed) {
       saveToken(action.payload.token).catch(reportError);
+      PushService.register().catch(reportError);
       dispatch(api.util.invalidateTags(TAGS));
     }
     if (signedOut.match(action)) {

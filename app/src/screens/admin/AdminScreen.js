@@ -1,6 +1,103 @@
+import { canonical } from '@feria/domain/accounts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import ListPage from '../../components/ListPage';
 import Page from '../../components/Page';
+import SearchBar from '../../components/SearchBar';
+import Segments from '../../components/Segments';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useFormat } from '../../hooks/useFormat';
+import { useUser } from '../../hooks/useUser';
+import {
+  useAdminHistoryInfiniteQuery,
+  useAdminQueueInfiniteQuery,
+} from '../../store/moderation';
+import { SPACE } from '../../theme';
+import BadgeHolder from './BadgeHolder';
+import BadgeRequestCard from './BadgeRequestCard';
+import DeletionRequestCard from './DeletionRequestCard';
+import HistoryCard from './HistoryCard';
+import ReportCard from './ReportCard';
 
-const AdminScreen = () => <Page header={<Header title="Admin" />} />;
+const TABS = ['queue', 'history'];
+
+const QUEUE_CARDS = {
+  report: ReportCard,
+  press_request: BadgeRequestCard,
+  deletion_request: DeletionRequestCard,
+};
+
+// The key keeps a recycled row from showing another entry's busy button.
+const renderEntry = entry => {
+  const Entry = QUEUE_CARDS[entry.type] ?? HistoryCard;
+  return <Entry key={entry.id} entry={entry} />;
+};
+
+const ModeratorLists = () => {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('queue');
+  const [typed, setTyped] = useState('');
+  const username = useDebounced(canonical(typed));
+  const isQueue = tab === 'queue';
+  const queue = useAdminQueueInfiniteQuery(undefined, { skip: !isQueue });
+  const history = useAdminHistoryInfiniteQuery({ username }, { skip: isQueue });
+  return (
+    <ListPage
+      header={
+        <Header title={t('admin.title')}>
+          {!isQueue && (
+            <SearchBar
+              label={t('admin.search')}
+              value={typed}
+              onChange={setTyped}
+            />
+          )}
+        </Header>
+      }
+      query={isQueue ? queue : history}
+      listKey={tab + username}
+      top={
+        <Column gap={SPACE.gap}>
+          <Segments
+            label={t('admin.title')}
+            options={TABS.map(value => ({
+              value,
+              label: t(`admin.${value}.tab`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+          {!isQueue && username !== '' && <BadgeHolder username={username} />}
+        </Column>
+      }
+      renderItem={renderEntry}
+      empty={
+        <EmptyState
+          icon={isQueue ? 'checkmark-done-outline' : 'time-outline'}
+          title={t(`admin.${tab}.emptyTitle`)}
+          text={t(`admin.${tab}.emptyText`)}
+        />
+      }
+    />
+  );
+};
+
+const AdminScreen = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (useUser().isAdmin) return <ModeratorLists />;
+  return (
+    <Page header={<Header title={t('admin.title')} />}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('admin.moderatorsOnly')}
+        text={format.error('forbidden')}
+      />
+    </Page>
+  );
+};
 
 export default AdminScreen;
