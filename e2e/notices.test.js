@@ -98,9 +98,10 @@ story(
 
     await press(page, 'Historial', 'tab');
     await see(page, 'Datos eliminados');
-    await inspect(page, 'admin-history');
     await page.getByLabel('Buscar por usuario').fill('Finca_Ana');
     await page.getByText('Datos eliminados').waitFor({ state: 'hidden' });
+    await page.setViewportSize({ width: 320, height: 1400 });
+    await inspect(page, 'admin-history');
     await press(page, 'Revertir la sanción');
     await press(page, 'Sí, revertir');
     await see(page, 'Sanción revertida');

@@ -46,17 +46,7 @@ const ModeratorLists = () => {
   const history = useAdminHistoryInfiniteQuery({ username }, { skip: isQueue });
   return (
     <ListPage
-      header={
-        <Header title={t('admin.title')}>
-          {!isQueue && (
-            <SearchBar
-              label={t('admin.search')}
-              value={typed}
-              onChange={setTyped}
-            />
-          )}
-        </Header>
-      }
+      header={<Header title={t('admin.title')} />}
       query={isQueue ? queue : history}
       listKey={tab + username}
       top={
@@ -70,6 +60,14 @@ const ModeratorLists = () => {
             value={tab}
             onChange={setTab}
           />
+          {!isQueue && (
+            <SearchBar
+              plain
+              label={t('admin.search')}
+              value={typed}
+              onChange={setTyped}
+            />
+          )}
           {!isQueue && username !== '' && <BadgeHolder username={username} />}
         </Column>
       }

@@ -6,13 +6,14 @@ const LOOKS = {
   comment: { icon: 'chatbubble-outline', tone: 'info' },
   like: { icon: 'heart-outline', tone: 'bad' },
   follow: { icon: 'person-add-outline', tone: 'info' },
-  completion_requested: { icon: 'hand-left-outline', tone: 'warning' },
+  completion_requested: { icon: 'people-outline', tone: 'warning' },
   completion_confirmed: { icon: 'checkmark-done-outline', tone: 'good' },
   completion_declined: { icon: 'close-outline', tone: 'bad' },
   completion_expired: { icon: 'return-up-back-outline', tone: 'plain' },
   order_expiring: { icon: 'time-outline', tone: 'warning' },
   order_expired: { icon: 'hourglass-outline', tone: 'plain' },
-  price_alert: { icon: 'stats-chart-outline', tone: 'good' },
+  price_alert: { icon: 'trending-up', tone: 'good' },
+  price_alert_down: { icon: 'trending-down', tone: 'bad' },
 };
 const UNKNOWN = { icon: 'notifications-outline', tone: 'plain' };
 
@@ -46,7 +47,7 @@ export const useWording = () => {
       ...(type === 'price_alert' && priceValues(data)),
     };
     return {
-      ...(LOOKS[type] ?? UNKNOWN),
+      ...(LOOKS[`${type}_${values.context}`] ?? LOOKS[type] ?? UNKNOWN),
       title: t(`${key}.title`, values),
       body: t(`${key}.body`, values),
     };

@@ -43,9 +43,9 @@ export default {
       body: '{{title}}',
     },
     price_alert: {
-      title: 'The price of {{crop}} rose',
-      title_down: 'The price of {{crop}} fell',
-      body: '{{price}} ({{change}}) · {{place}} · {{period}}',
+      title: '{{crop}} rose in price',
+      title_down: '{{crop}} fell in price',
+      body: '{{price}} ({{change}})\n{{place}} · {{period}}',
     },
     unknown: {
       title: 'You have a new notification',

@@ -40,9 +40,9 @@ export default {
       body: '{{title}}',
     },
     price_alert: {
-      title: 'Subió el precio de {{crop}}',
-      title_down: 'Bajó el precio de {{crop}}',
-      body: '{{price}} ({{change}}) · {{place}} · {{period}}',
+      title: '{{crop}} subió de precio',
+      title_down: '{{crop}} bajó de precio',
+      body: '{{price}} ({{change}})\n{{place}} · {{period}}',
     },
     unknown: {
       title: 'Tienes un aviso nuevo',
