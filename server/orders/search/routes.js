@@ -3,8 +3,9 @@ import { object, pageOf } from '../../platform/http/schemas.js';
 import { cardSchema } from '../cards.js';
 import { readOrdersOf } from '../reading.js';
 import { FILTERS, listQuery, mapSchema } from '../schemas.js';
+import { mapOrders } from './map.js';
 import { createOrderIndex } from './orderIndex.js';
-import { mapOrders, searchOrders } from './search.js';
+import { searchOrders } from './search.js';
 
 // A filter that the chosen list would ignore is refused, so that nobody takes it to have been applied.
 const refuseIgnored = query => {
@@ -16,7 +17,6 @@ const refuseIgnored = query => {
 
 export const searchRoutes = async (app, { context }) => {
   const index = createOrderIndex(context);
-  const searching = { ...context, index };
 
   // Loads while other routes already answer. If it fails, the first search tries again and reports why.
   let loading;
@@ -39,7 +39,7 @@ export const searchRoutes = async (app, { context }) => {
       refuseIgnored(query);
       return query.owner
         ? readOrdersOf(context, user, query)
-        : searchOrders(searching, user, query);
+        : searchOrders({ db: context.db, index }, user, query);
     },
   );
 
@@ -53,6 +53,6 @@ export const searchRoutes = async (app, { context }) => {
         response: { 200: mapSchema },
       },
     },
-    ({ query }) => mapOrders(searching, query),
+    ({ query }) => mapOrders(index, query),
   );
 };

@@ -1,75 +1,87 @@
-import { metresBetween } from '@feria/domain/positions';
-import { cellsWithin, closenessAt, toVector } from './sphere.js';
+import { invalid } from '../../platform/errors.js';
+import { closenessAt, createRuler } from './sites.js';
+import { slotsMatching } from './slotSets.js';
 import { clausesFor } from './terms.js';
 
-// With more cells than this in reach, checking the orders one by one costs less than gathering the cells.
-const MOST_CELLS = 80;
+// With more areas than this in reach, checking the orders one by one costs less than gathering the areas.
+const MOST_AREAS = 30;
 
-/** The distance from a position to an order. Thousands of orders share their canton's point, measured once. */
-export const createRuler = position => {
-  const from = toVector(position);
-  const measured = new Map();
-  const closeness = ({ x, y, z }, slot) =>
-    x[slot] * from.x + y[slot] * from.y + z[slot] * from.z;
-  const metres = (segment, slot) => {
-    const key = closeness(segment, slot);
-    if (!measured.has(key))
-      measured.set(
-        key,
-        metresBetween(position, {
-          lat: segment.lat[slot],
-          lng: segment.lng[slot],
-        }),
-      );
-    return measured.get(key);
+const rulerFor = ({ lat, lng, radiusKm, sort }) => {
+  if (lat !== undefined && lng !== undefined) return createRuler({ lat, lng });
+  if (lat !== undefined) throw invalid({ lng: 'required' });
+  if (lng !== undefined || radiusKm || sort === 'nearest')
+    throw invalid({ lat: 'required' });
+  return null;
+};
+
+// These two see most of a segment's slots, so each is a loop of its own that narrows them in place.
+
+const atLeast =
+  minKg =>
+  (slots, { kg }) => {
+    let count = 0;
+    for (let i = 0; i < slots.length; i++)
+      if (kg[slots[i]] >= minKg) slots[count++] = slots[i];
+    return slots.subarray(0, count);
   };
-  return { from, closeness, metres };
+
+const inAreas = (slots, { area }, isWanted) => {
+  let count = 0;
+  for (let i = 0; i < slots.length; i++)
+    if (isWanted[area[slots[i]]]) slots[count++] = slots[i];
+  return slots.subarray(0, count);
 };
 
 const withinRadius = (ruler, radius) => {
-  // geolib rounds to the metre, so only an order at the very edge has to be measured.
+  // Only an order at the very edge has to be measured.
   const [inside, outside] = [closenessAt(radius - 1), closenessAt(radius + 1)];
-  return (segment, slot) => {
-    const closeness = ruler.closeness(segment, slot);
+  const isInside = site => {
+    const closeness = ruler.closeness(site);
     return (
       closeness >= inside ||
-      (closeness >= outside && ruler.metres(segment, slot) <= radius)
+      (closeness >= outside && ruler.metres(site) <= radius)
     );
   };
+  return (slots, { site }) => slots.filter(slot => isInside(site[slot]));
+};
+
+const marksOf = (numbers, length) => {
+  const marks = new Uint8Array(length);
+  for (const number of numbers) marks[number] = 1;
+  return marks;
 };
 
 /**
- * Returns `slotsIn(segment, reach)`: the slots of its open orders that pass the filters, newest first. Some that lie
- * beyond `reach` metres, where the caller has no use for them, may be left out.
+ * Gives the `ruler` for the query's position, if it has one, and `slotsIn(segment, inner, outer)`: the slots of the
+ * orders that pass the filters, newest first. Some that lie outside the ring from `inner` to `outer` metres, which
+ * may only narrow from one call to the next, are left out.
  */
-export const createScan = (grid, { ruler, radiusKm, now, ...filters }) => {
-  const clauses = clausesFor(filters);
-  const minKg = filters.minKg ?? 0;
-  const radius = (radiusKm ?? Infinity) * 1000;
-  const isInside = radiusKm && withinRadius(ruler, radius);
-  let [cells, cellsReach] = [ruler && grid.all(), Infinity];
+export const createScan = (sites, query) => {
+  const { minKg, radiusKm = Infinity } = query;
+  const ruler = rulerFor(query);
+  const radius = radiusKm * 1000;
+  const clauses = clausesFor(query);
+  const checks = [
+    minKg && atLeast(minKg),
+    radius < Infinity && withinRadius(ruler, radius),
+  ].filter(Boolean);
 
-  const clausesWithin = reach => {
-    if (reach < cellsReach)
-      [cells, cellsReach] = [cellsWithin(cells, ruler.from, reach), reach];
-    return cellsReach < Infinity && cells.length <= MOST_CELLS
-      ? [...clauses, cells]
-      : clauses;
+  let ring = { outer: Infinity, areas: sites.areas, clauses };
+  const narrowTo = (inner, outer) => {
+    const areas = ruler.areasBetween(ring.areas, inner, outer);
+    const numbers = areas.map(centre => centre.area);
+    ring = { outer, areas, clauses };
+    if (areas.length <= MOST_AREAS) ring.clauses = [...clauses, numbers];
+    else ring.isWanted = marksOf(numbers, sites.areas.length);
   };
 
-  return (segment, reach = Infinity) => {
-    const slots = segment.matching(clausesWithin(Math.min(reach, radius)));
-    const { expiresAt, kg } = segment;
-    let count = 0;
-    for (let i = 0; i < slots.length; i++) {
-      const slot = slots[i];
-      if (
-        expiresAt[slot] > now &&
-        kg[slot] >= minKg &&
-        (!isInside || isInside(segment, slot))
-      )
-        slots[count++] = slot;
-    }
-    return slots.subarray(0, count);
+  const slotsIn = (segment, inner = 0, outer = radius) => {
+    if (outer < ring.outer) narrowTo(inner, outer);
+    const matching = slotsMatching(segment, ring.clauses);
+    const inRing = ring.isWanted
+      ? inAreas(matching, segment, ring.isWanted)
+      : matching;
+    return checks.reduce((slots, check) => check(slots, segment), inRing);
   };
+  return { ruler, slotsIn };
 };

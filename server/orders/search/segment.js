@@ -1,4 +1,3 @@
-import { cantonByCode } from '@feria/domain/places';
 import {
   dropSlot,
   newBits,
@@ -6,63 +5,61 @@ import {
   slotsMatching,
   withSlot,
 } from './slotSets.js';
-import { toVector } from './sphere.js';
-
-const column = (Type = Float64Array) => new Type(SLOTS);
 
 /** The index of the orders whose ids run from `firstId`, one to a slot: their terms, and a column for each figure. */
-export const createSegment = (firstId, grid) => {
-  const listed = newBits();
-  const sets = new Map();
-  const figures = {
-    expiresAt: column(),
-    kg: column(),
-    canton: column(Uint16Array),
-    isPinned: column(Uint8Array),
-    lat: column(),
-    lng: column(),
-    x: column(),
-    y: column(),
-    z: column(),
-  };
+export const createSegment = firstId => ({
+  firstId,
+  listed: newBits(),
+  sets: new Map(),
+  expiresAt: new Float64Array(SLOTS),
+  kg: new Float64Array(SLOTS),
+  canton: new Uint16Array(SLOTS),
+  area: new Uint16Array(SLOTS),
+  site: Array(SLOTS).fill(null),
+  // No listed order expires before this.
+  firstExpiry: Infinity,
+  // What the map has counted here since the last change.
+  tallies: new Map(),
+});
 
-  const file = (term, slot) => {
-    const set = sets.get(term);
-    const grown = withSlot(set, slot);
-    if (grown !== set) sets.set(term, grown);
-  };
-
-  const add = (slot, listing) => {
-    // An edited or reopened order may have lost words.
-    if (figures.expiresAt[slot] > 0) sets.forEach(set => dropSlot(set, slot));
-    const isPinned = listing.lat !== null;
-    const point = isPinned ? listing : cantonByCode(listing.canton);
-    const { x, y, z } = toVector(point);
-    figures.expiresAt[slot] = listing.expiresAt;
-    figures.kg[slot] = listing.kg;
-    figures.canton[slot] = listing.canton;
-    figures.isPinned[slot] = isPinned;
-    figures.lat[slot] = point.lat;
-    figures.lng[slot] = point.lng;
-    figures.x[slot] = x;
-    figures.y[slot] = y;
-    figures.z[slot] = z;
-    for (const term of listing.terms.split(' ')) file(term, slot);
-    file(grid.cellOf(point), slot);
-    withSlot(listed, slot);
-  };
-
-  const segment = {
-    firstId,
-    ...figures,
-    lastExpiry: 0,
-    matching: clauses => slotsMatching(listed, sets, clauses),
-    apply: listing => {
-      const slot = listing.orderId - firstId;
-      if (listing.terms === null) return dropSlot(listed, slot);
-      segment.lastExpiry = Math.max(segment.lastExpiry, listing.expiresAt);
-      return add(slot, listing);
-    },
-  };
-  return segment;
+const file = (sets, term, slot) => {
+  const set = sets.get(term);
+  const grown = withSlot(set, slot);
+  if (grown !== set) sets.set(term, grown);
 };
+
+export const removeListing = (segment, { orderId }) => {
+  dropSlot(segment.listed, orderId - segment.firstId);
+  segment.tallies.clear();
+};
+
+export const addListing = (segment, listing, site) => {
+  const { sets } = segment;
+  const slot = listing.orderId - segment.firstId;
+  // An edited or reopened order may have lost words.
+  if (segment.site[slot]) sets.forEach(set => dropSlot(set, slot));
+  for (const term of listing.terms.split(' ')) file(sets, term, slot);
+  file(sets, site.area, slot);
+  withSlot(segment.listed, slot);
+  segment.expiresAt[slot] = listing.expiresAt;
+  segment.kg[slot] = listing.kg;
+  segment.canton[slot] = listing.canton;
+  segment.area[slot] = site.area;
+  segment.site[slot] = site;
+  segment.firstExpiry = Math.min(segment.firstExpiry, listing.expiresAt);
+  if (segment.tallies.size > 0) segment.tallies.clear();
+};
+
+/** An order stops being listed at its deadline, whether or not a job has closed it. */
+export const dropExpired = (segment, now) => {
+  if (segment.firstExpiry > now) return;
+  segment.firstExpiry = Infinity;
+  segment.tallies.clear();
+  for (const slot of slotsMatching(segment, [])) {
+    const expiresAt = segment.expiresAt[slot];
+    if (expiresAt <= now) dropSlot(segment.listed, slot);
+    else segment.firstExpiry = Math.min(segment.firstExpiry, expiresAt);
+  }
+};
+
+export const isEmpty = segment => segment.firstExpiry === Infinity;

@@ -1,10 +1,10 @@
 /* eslint-disable no-bitwise */
 // A set of a segment's slots: an array while it is small, as for most words, and then one bit a slot.
 
-export const SLOTS = 8192;
+export const SLOTS = 16_384;
 
 const WORDS = SLOTS / 32;
-const LONGEST_ARRAY = 64;
+const LONGEST_ARRAY = 128;
 
 export const newBits = () => new Int32Array(WORDS);
 
@@ -43,19 +43,21 @@ const keepCommon = (bits, other) => {
   return any !== 0;
 };
 
+const unionOf = sets => {
+  if (sets.length === 1 && !Array.isArray(sets[0])) return sets[0];
+  return sets.reduce(setBits, union.fill(0));
+};
+
 /**
- * The slots of `bits` that have a term of every clause, highest first. `sets` maps a term to its set. The result is
+ * The slots of `listed` that have a term of every clause, highest first. `sets` maps a term to its set. The result is
  * good until the next call.
  */
-export const slotsMatching = (bits, sets, clauses) => {
-  remaining.set(bits);
+export const slotsMatching = ({ listed, sets }, clauses) => {
+  remaining.set(listed);
   for (const terms of clauses) {
-    union.fill(0);
-    for (const term of terms) {
-      const set = sets.get(term);
-      if (set) setBits(union, set);
-    }
-    if (!keepCommon(remaining, union)) return NOTHING;
+    const present = terms.map(term => sets.get(term)).filter(Boolean);
+    if (present.length === 0 || !keepCommon(remaining, unionOf(present)))
+      return NOTHING;
   }
   let count = 0;
   for (let i = WORDS - 1; i >= 0; i--) {

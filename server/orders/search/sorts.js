@@ -1,9 +1,10 @@
 // Each sort finds the first `count` orders after a cursor, as `{ id, metres }`, and says what a cursor holds.
-import { closenessAt } from './sphere.js';
+import { closenessAt } from './sites.js';
 
 const findNewest = (
   segments,
-  { slotsIn, ruler, count, after: [afterId = Infinity] },
+  { slotsIn, ruler },
+  { count, after: [afterId = Infinity] },
 ) => {
   const hits = [];
   for (const segment of segments.filter(({ firstId }) => firstId < afterId)) {
@@ -11,7 +12,7 @@ const findNewest = (
       const id = segment.firstId + slot;
       if (
         id < afterId &&
-        hits.push({ id, metres: ruler?.metres(segment, slot) }) === count
+        hits.push({ id, metres: ruler?.metres(segment.site[slot]) }) === count
       )
         return hits;
     }
@@ -23,18 +24,21 @@ const findNewest = (
 // bounds how far the older segments are searched.
 const findNearest = (
   segments,
-  { slotsIn, ruler, count, after: [afterMetres = -1, afterId = 0] },
+  { slotsIn, ruler },
+  { count, after: [afterMetres = -1, afterId = 0] },
 ) => {
   const hits = [];
   const alreadySent = closenessAt(afterMetres - 1);
-  let last = { metres: Infinity, closeness: -Infinity };
+  let last;
   for (const segment of segments) {
-    const slots = slotsIn(segment, last.metres);
+    const slots = slotsIn(segment, afterMetres, last && last.metres - 1);
     for (let i = 0; i < slots.length; i++) {
-      const closeness = ruler.closeness(segment, slots[i]);
-      if (closeness <= last.closeness || closeness > alreadySent) continue;
+      const site = segment.site[slots[i]];
+      const closeness = ruler.closeness(site);
+      if ((last && closeness <= last.closeness) || closeness > alreadySent)
+        continue;
       const id = segment.firstId + slots[i];
-      const metres = ruler.metres(segment, slots[i]);
+      const metres = ruler.metres(site);
       if (metres < afterMetres || (metres === afterMetres && id >= afterId))
         continue;
       hits.splice(hits.findLastIndex(hit => hit.metres <= metres) + 1, 0, {
@@ -43,7 +47,7 @@ const findNearest = (
         closeness,
       });
       if (hits.length > count) hits.pop();
-      if (hits.length === count) last = hits[count - 1];
+      last = hits[count - 1];
     }
   }
   return hits;
