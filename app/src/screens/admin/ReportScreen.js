@@ -38,7 +38,7 @@ const ReportScreen = ({ navigation, route }) => {
       const reason = fullReason(values);
       await report({ targetType, targetId, reason }).unwrap();
       showToast(t('admin.report.sent'), 'good');
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 

@@ -1,5 +1,10 @@
+import {
+  NOTIFICATION_GROUPS,
+  NOTIFICATION_TYPES,
+} from '@feria/domain/notifications';
 import notifee from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import texts from '../../i18n/locales/es/notifications';
 import { listenForTaps } from '../../services/PushService';
 import { closeApp, openApp } from '../../testing/app';
 import { device } from '../../testing/device';
@@ -109,4 +114,11 @@ test('a revoked token signs her out and leaves nothing in the tray', async () =>
   await rosa.post('/auth/logout');
   expect(await screen.findByText(/Tu sesión terminó/)).toBeOnTheScreen();
   expect(device.notifications).toEqual([]);
+});
+
+test('every type has its words, and a group that Settings can mute', () => {
+  for (const [type, { group }] of Object.entries(NOTIFICATION_TYPES)) {
+    expect(texts.types).toHaveProperty([type, 'title']);
+    expect(NOTIFICATION_GROUPS).toContain(group);
+  }
 });
