@@ -3,8 +3,8 @@ import {
   confirmedDeal,
   pendingDeal,
   succeeded,
-} from '../server/deals/testDeals.js';
-import { postOrder } from '../server/orders/testOrders.js';
+} from '../server/testing/deals.js';
+import { postOrder } from '../server/testing/orders.js';
 import { inspect } from './support/inspect.js';
 import { press, see, story } from './support/story.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, toIso } from '@feria/domain/time';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import { PASSWORD } from '../testing/client.js';
 import {
   answer,
@@ -11,14 +11,14 @@ import {
   pendingDeal,
   statusOf,
   succeeded,
-} from './testDeals.js';
-import { startMarket } from './testMarket.js';
+} from '../testing/deals.js';
+import { startWithTraders } from './testTraders.js';
 
 const candidatesOf = (owner, order, query = '') =>
   succeeded(owner.get(`/orders/${order.id}/candidates${query}`));
 
 test('the owner sees who commented or made contact, which and when, latest first', async t => {
-  const { ana, beto, carla, clock } = await startMarket(t);
+  const { ana, beto, carla, clock } = await startWithTraders(t);
   const order = await postOrder(ana);
   const start = clock.now();
   await commentOn(beto, order);
@@ -44,7 +44,7 @@ test('the owner sees who commented or made contact, which and when, latest first
 });
 
 test('candidates who came at one instant are paged with none repeated or missed', async t => {
-  const { ana, beto, carla } = await startMarket(t);
+  const { ana, beto, carla } = await startWithTraders(t);
   const order = await postOrder(ana);
   await Promise.all([beto, beto, carla].map(user => commentOn(user, order)));
   const first = await candidatesOf(ana, order, '?limit=1');
@@ -61,7 +61,7 @@ test('candidates who came at one instant are paged with none repeated or missed'
 });
 
 test('only the owner sees the candidates', async t => {
-  const { ana, beto, guest } = await startMarket(t);
+  const { ana, beto, guest } = await startWithTraders(t);
   const order = await postOrder(ana);
   assert.equal((await beto.get(`/orders/${order.id}/candidates`)).status, 403);
   assert.equal((await guest.get(`/orders/${order.id}/candidates`)).status, 401);
@@ -69,7 +69,7 @@ test('only the owner sees the candidates', async t => {
 });
 
 test('oneself, a stranger and an unknown id cannot be picked, and the order stays open', async t => {
-  const { ana, beto, carla } = await startMarket(t);
+  const { ana, beto, carla } = await startWithTraders(t);
   const order = await postOrder(ana);
   await commentOn(ana, order);
   await commentOn(beto, order);
@@ -85,7 +85,7 @@ test('oneself, a stranger and an unknown id cannot be picked, and the order stay
 });
 
 test('someone who declined is not offered or asked again, but someone withdrawn from is', async t => {
-  const { ana, beto } = await startMarket(t);
+  const { ana, beto } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   await answer(ana, deal, 'withdraw');
   await answer(beto, await succeeded(ask(ana, order, beto)), 'decline');
@@ -100,7 +100,7 @@ test('someone who declined is not offered or asked again, but someone withdrawn 
 });
 
 test('someone who asked to be deleted is no candidate', async t => {
-  const { ana, beto } = await startMarket(t);
+  const { ana, beto } = await startWithTraders(t);
   const order = await postOrder(ana);
   await commentOn(beto, order);
   await succeeded(beto.post('/me/deletion', { password: PASSWORD }));
@@ -108,7 +108,7 @@ test('someone who asked to be deleted is no candidate', async t => {
 });
 
 test('the picker and the request say beforehand when a deal would add no points', async t => {
-  const { ana, beto, clock } = await startMarket(t);
+  const { ana, beto, clock } = await startWithTraders(t);
   await confirmedDeal(beto, ana);
   const countsAgainAt = toIso(clock.now() + 30 * DAY);
   clock.advance(29 * DAY);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@feria/domain/time';
 import { hideOrder } from '../orders/lifecycle.js';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import {
   answer,
   ask,
@@ -13,8 +13,8 @@ import {
   pendingDeal,
   statusOf,
   succeeded,
-} from './testDeals.js';
-import { startMarket } from './testMarket.js';
+} from '../testing/deals.js';
+import { startWithTraders } from './testTraders.js';
 import { timeOutRequests } from './timeouts.js';
 
 const ROUNDS = 8;
@@ -63,7 +63,7 @@ const RIVALS = {
 
 for (const [name, rival] of Object.entries(RIVALS)) {
   test(`confirm against ${name} ends in one consistent state`, async t => {
-    const market = await startMarket(t);
+    const market = await startWithTraders(t);
     const { ana, beto, clock, profileOf } = market;
     let confirmedCount = 0;
     for (let round = 0; round < ROUNDS; round++) {
@@ -101,7 +101,7 @@ for (const [name, rival] of Object.entries(RIVALS)) {
 }
 
 test('of several deals of one pair confirmed at once, exactly one counts', async t => {
-  const { ana, beto, clock, profileOf } = await startMarket(t);
+  const { ana, beto, clock, profileOf } = await startWithTraders(t);
   for (let round = 1; round <= 4; round++) {
     clock.advance(30 * DAY);
     const confirmations = [];
@@ -128,7 +128,7 @@ test('of several deals of one pair confirmed at once, exactly one counts', async
 });
 
 test('deals with different partners confirmed at once all count, one after another', async t => {
-  const { ana, signUp, scoresOf } = await startMarket(t);
+  const { ana, signUp, scoresOf } = await startWithTraders(t);
   const buyers = await Promise.all(
     ['uno', 'dos', 'tres', 'cuatro'].map(signUp),
   );
@@ -148,7 +148,7 @@ test('deals with different partners confirmed at once all count, one after anoth
 });
 
 test('an order takes one of several requests made at once, and that one is confirmed once', async t => {
-  const { ana, beto, scoresOf } = await startMarket(t);
+  const { ana, beto, scoresOf } = await startWithTraders(t);
   const order = await postOrder(ana);
   await commentOn(beto, order);
   const fiveAtOnce = call => Promise.all(Array.from({ length: 5 }, call));

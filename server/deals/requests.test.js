@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEALS } from '@feria/domain/deals';
 import { DAY, toIso } from '@feria/domain/time';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import {
   answer,
   ask,
@@ -13,11 +13,11 @@ import {
   pendingDeal,
   statusOf,
   succeeded,
-} from './testDeals.js';
-import { startMarket } from './testMarket.js';
+} from '../testing/deals.js';
+import { startWithTraders } from './testTraders.js';
 
 test('acceptance 6, completion confirmed: the order is completed and both scores rise by 8', async t => {
-  const { ana, beto, scoresOf } = await startMarket(t);
+  const { ana, beto, scoresOf } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   assert.deepEqual(
     [deal.status, deal.orderId, deal.ownerId, deal.counterpartyId],
@@ -42,7 +42,7 @@ test('acceptance 6, completion confirmed: the order is completed and both scores
 });
 
 test('acceptance 7, completion declined: the order is open again and trust is unchanged', async t => {
-  const { ana, beto, guest, scoresOf } = await startMarket(t);
+  const { ana, beto, guest, scoresOf } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   assert.deepEqual((await guest.get('/orders')).body.items, []);
 
@@ -54,7 +54,7 @@ test('acceptance 7, completion declined: the order is open again and trust is un
 });
 
 test('a withdrawn request is stored as expired, and can no longer be confirmed', async t => {
-  const { ana, beto } = await startMarket(t);
+  const { ana, beto } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   const { status, expiryReason } = await succeeded(
     answer(ana, deal, 'withdraw'),
@@ -69,7 +69,7 @@ test('a withdrawn request is stored as expired, and can no longer be confirmed',
 });
 
 test('an old request cannot answer the order’s next one', async t => {
-  const { ana, beto, carla } = await startMarket(t);
+  const { ana, beto, carla } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   await answer(ana, deal, 'withdraw');
   await commentOn(carla, order);
@@ -79,7 +79,7 @@ test('an old request cannot answer the order’s next one', async t => {
 });
 
 test('each step belongs to one party, and nobody else reads the deal', async t => {
-  const { ana, beto, carla } = await startMarket(t);
+  const { ana, beto, carla } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   const refused = await Promise.all([
     answer(ana, deal, 'confirm'),
@@ -104,7 +104,7 @@ test('each step belongs to one party, and nobody else reads the deal', async t =
 });
 
 test('only an open order can be marked completed', async t => {
-  const { ana, beto, clock } = await startMarket(t);
+  const { ana, beto, clock } = await startWithTraders(t);
   const { order: pending } = await pendingDeal(ana, beto);
   assert.equal((await ask(ana, pending, beto)).status, 409);
 
@@ -115,7 +115,7 @@ test('only an open order can be marked completed', async t => {
 });
 
 test('seven days of silence reopen the order, with or without the timed job', async t => {
-  const { ana, beto, clock, runJobs } = await startMarket(t);
+  const { ana, beto, clock, runJobs } = await startWithTraders(t);
   const { order, deal } = await pendingDeal(ana, beto);
   clock.advance(7 * DAY - 1);
   await runJobs();
@@ -133,7 +133,7 @@ test('seven days of silence reopen the order, with or without the timed job', as
 });
 
 test('a timeout found late is dated at its deadline', async t => {
-  const { ana, beto, clock } = await startMarket(t);
+  const { ana, beto, clock } = await startWithTraders(t);
   const { deal } = await pendingDeal(ana, beto);
   const deadline = toIso(clock.now() + 7 * DAY);
   clock.advance(20 * DAY);
@@ -151,7 +151,7 @@ for (const [action, expected] of [
   ['decline', 'closed'],
 ]) {
   test(`a pending order outlasts its 60 days, and is ${expected} on ${action}`, async t => {
-    const { ana, beto, clock, runJobs } = await startMarket(t);
+    const { ana, beto, clock, runJobs } = await startWithTraders(t);
     const order = await postOrder(ana);
     await commentOn(beto, order);
     clock.advance(58 * DAY);
@@ -165,7 +165,7 @@ for (const [action, expected] of [
 }
 
 test('my deals list those that wait for me, then for others, then the rest', async t => {
-  const { ana, beto, carla } = await startMarket(t);
+  const { ana, beto, carla } = await startWithTraders(t);
   const { deal: forMe } = await pendingDeal(beto, ana);
   const { deal: forCarla } = await pendingDeal(ana, carla);
   const done = await confirmedDeal(ana, beto);
@@ -190,7 +190,7 @@ test('my deals list those that wait for me, then for others, then the rest', asy
 });
 
 test('asking and withdrawing in turn stops at the day’s limit', async t => {
-  const { ana, beto } = await startMarket(t);
+  const { ana, beto } = await startWithTraders(t);
   const order = await postOrder(ana);
   await commentOn(beto, order);
   for (let i = 0; i < DEALS.requestsPerDay; i++)

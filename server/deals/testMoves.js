@@ -1,6 +1,6 @@
 // What users and a moderator try in the property test. A move gives who acts (the moderator unless `by` says), the
 // call, whether the rules allow it, and how it changes the model; or nothing, when there is nothing to act on.
-import { CACAO_ORDER } from '../orders/testOrders.js';
+import { CACAO_ORDER } from '../testing/orders.js';
 import { endDeal, ordersToday, shownStatus, waitingOn } from './testModel.js';
 
 const isOpen = order => shownStatus(order) === 'open';

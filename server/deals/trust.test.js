@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, toIso } from '@feria/domain/time';
 import { purgeAccount } from '../accounts/deletion.js';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import { sql } from '../platform/sql.js';
 import { PASSWORD } from '../testing/client.js';
 import {
@@ -10,12 +10,12 @@ import {
   pendingDeal,
   statusOf,
   succeeded,
-} from './testDeals.js';
-import { startMarket } from './testMarket.js';
+} from '../testing/deals.js';
+import { startWithTraders } from './testTraders.js';
 import { recountAllTrust } from './trust.js';
 
 test('a pair’s deals on days 0, 20 and 30 count yes, no and yes, whoever owns the order', async t => {
-  const { ana, beto, clock, profileOf } = await startMarket(t);
+  const { ana, beto, clock, profileOf } = await startWithTraders(t);
   const day30 = toIso(clock.now() + 30 * DAY);
   const first = await confirmedDeal(ana, beto);
   clock.advance(20 * DAY);
@@ -43,7 +43,7 @@ test('a pair’s deals on days 0, 20 and 30 count yes, no and yes, whoever owns 
 });
 
 test('anyone can read a user’s confirmed deals, but not their orders or other requests', async t => {
-  const { ana, beto, carla, guest, clock } = await startMarket(t);
+  const { ana, beto, carla, guest, clock } = await startWithTraders(t);
   await confirmedDeal(ana, beto);
   await pendingDeal(ana, beto);
   clock.advance(DAY);
@@ -64,7 +64,8 @@ test('anyone can read a user’s confirmed deals, but not their orders or other 
 });
 
 test('an activity point falls due while its user is away, and an idle period earns none', async t => {
-  const { ana, beto, guest, clock, scoresOf, profileOf } = await startMarket(t);
+  const { ana, beto, guest, clock, scoresOf, profileOf } =
+    await startWithTraders(t);
   await postOrder(ana);
   assert.equal(
     (await profileOf(ana)).trust.nextActivityPointAt,
@@ -82,7 +83,7 @@ test('an activity point falls due while its user is away, and an idle period ear
 });
 
 test('deleting the order keeps the deal and its points', async t => {
-  const { ana, beto, scoresOf } = await startMarket(t);
+  const { ana, beto, scoresOf } = await startWithTraders(t);
   const deal = await confirmedDeal(ana, beto);
   await succeeded(ana.delete(`/orders/${deal.orderId}`));
   const kept = await succeeded(beto.get(`/completions/${deal.id}`));
@@ -91,7 +92,7 @@ test('deleting the order keeps the deal and its points', async t => {
 });
 
 test('deleted partners leave their points, stay distinct, and leave nothing of their own', async t => {
-  const { ana, beto, carla, context, profileOf } = await startMarket(t);
+  const { ana, beto, carla, context, profileOf } = await startWithTraders(t);
   await confirmedDeal(beto, ana);
   await confirmedDeal(ana, beto);
   await confirmedDeal(carla, ana);
@@ -115,7 +116,7 @@ test('deleted partners leave their points, stay distinct, and leave nothing of t
 });
 
 test('nobody is left waiting on an account that asked to be deleted', async t => {
-  const { ana, beto } = await startMarket(t);
+  const { ana, beto } = await startWithTraders(t);
   const { order } = await pendingDeal(ana, beto);
   await pendingDeal(beto, ana);
   await succeeded(beto.post('/me/deletion', { password: PASSWORD }));
@@ -132,7 +133,7 @@ test('nobody is left waiting on an account that asked to be deleted', async t =>
 });
 
 test('a recount restores a score from the facts', async t => {
-  const { ana, beto, context, db, clock, scoresOf } = await startMarket(t);
+  const { ana, beto, context, db, clock, scoresOf } = await startWithTraders(t);
   await confirmedDeal(ana, beto);
   clock.advance(30 * DAY);
   await db.run(

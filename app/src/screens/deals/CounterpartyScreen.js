@@ -27,7 +27,8 @@ const CounterpartyScreen = ({ route, navigation }) => {
       confirmLabel: t('deals.request.yes'),
     });
     const made = isSure && (await request({ orderId, counterpartyId: id }));
-    if (made) navigation.replace('Deal', { completionId: made.data.id });
+    if (made && navigation.isFocused())
+      navigation.replace('Deal', { completionId: made.data.id });
   };
 
   return (

@@ -18,7 +18,8 @@ const NobodyToPick = ({ orderId, haveDeclined }) => {
       text: t('market.owner.closeText'),
       confirmLabel: label,
     });
-    if (isSure && (await closeOrder(orderId))) navigation.goBack();
+    if (isSure && (await closeOrder(orderId)) && navigation.isFocused())
+      navigation.goBack();
   };
 
   return (

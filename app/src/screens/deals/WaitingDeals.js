@@ -20,6 +20,7 @@ const WaitingDeals = ({ deals }) => {
               small
               deal={deal}
               onAnswered={() =>
+                navigation.isFocused() &&
                 navigation.push('Deal', { completionId: deal.id })
               }
             />

@@ -6,8 +6,8 @@ import {
   confirmedDeal,
   pendingDeal,
   statusOf,
-} from '../../../../server/deals/testDeals';
-import { postOrder } from '../../../../server/orders/testOrders';
+} from '../../../../server/testing/deals';
+import { postOrder } from '../../../../server/testing/orders';
 import { openApp, press } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from './orders.js';
 
 /** The body of an answer that must have succeeded. */
 export const succeeded = async call => {

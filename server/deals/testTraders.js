@@ -1,8 +1,8 @@
 import { startTestServer } from '../testing/testServer.js';
-import { succeeded } from './testDeals.js';
+import { succeeded } from '../testing/deals.js';
 
 /** A server with three traders. Scores are read as a guest, since a signed-in request counts as activity. */
-export const startMarket = async t => {
+export const startWithTraders = async t => {
   const server = await startTestServer(t);
   const profileOf = user =>
     succeeded(server.guest.get(`/users/${user.username}`));
