@@ -1,6 +1,5 @@
 import { open } from 'node:fs/promises';
 import { PHOTO } from '@feria/domain/photos';
-import { isOutage } from '../platform/database/failures.js';
 import { ApiError, invalid } from '../platform/errors.js';
 
 const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
@@ -16,9 +15,9 @@ const LIMITS = {
 const wrongType = () => new ApiError(415, 'photo_type');
 const tooLarge = () => new ApiError(413, 'photo_too_large');
 
-// The parser's errors for a broken form carry no status, so all but a failing disk are the sender's.
+// The parser's errors carry no status. All but the disk's come from a broken form or a dropped connection.
 const refuseBrokenForm = error => {
-  throw isOutage(error) ? error : invalid({ file: 'invalid' });
+  throw error.syscall ? error : invalid({ file: 'invalid' });
 };
 
 const signatureOf = async file => {
