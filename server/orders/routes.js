@@ -2,7 +2,6 @@ import {
   idParams,
   noContent,
   object,
-  pageOf,
   string,
 } from '../platform/http/schemas.js';
 import { idempotencyHeader } from '../platform/idempotency.js';
