@@ -8,7 +8,6 @@ import { useFormat } from './useFormat';
 const NONE = [];
 
 const ONLY_THE_CROPS = {
-  refetchOnMountOrArgChange: false,
   selectFromResult: ({ data }) => ({ items: data?.items ?? NONE }),
 };
 
@@ -25,12 +24,13 @@ const catalogueOf = weakMapMemoize((items, language) => {
   };
 });
 
+/** The crop list's query, for a part that makes do with the answer that is already there. */
+export const useLoadedCrops = options =>
+  useCropsQuery(undefined, { refetchOnMountOrArgChange: false, ...options });
+
 /** `{ crops, cropById(id), nameOf(id) }`, by name. Until the list has loaded there are no crops and names are ''. */
 export const useCrops = () =>
-  catalogueOf(
-    useCropsQuery(undefined, ONLY_THE_CROPS).items,
-    useFormat().language,
-  );
+  catalogueOf(useLoadedCrops(ONLY_THE_CROPS).items, useFormat().language);
 
 /** Returns `search(text)` over `crops`. */
 export const useCropSearch = crops => {

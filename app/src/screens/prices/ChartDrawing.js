@@ -48,8 +48,8 @@ const ChartDrawing = ({
       ))}
       <Path
         d={lines.map(areaUnder).join('')}
-        fill={accent}
-        fillOpacity={0.13}
+        fill={outline}
+        fillOpacity={0.18}
       />
       <Line
         x1={chosen.x}

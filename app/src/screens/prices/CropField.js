@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import SearchField from '../../components/form/SearchField';
 import Loaded from '../../components/Loaded';
-import { useCrops, useCropSearch } from '../../hooks/useCrops';
-import { useCropsQuery } from '../../store/crops';
+import { useCrops, useCropSearch, useLoadedCrops } from '../../hooks/useCrops';
 
 /** Chooses a crop's id, in the form's `cropId` unless it is given a `value` of its own. */
 const CropField = ({ label, optional, ...binding }) => {
   const { t } = useTranslation();
-  const query = useCropsQuery(undefined, { refetchOnMountOrArgChange: false });
+  const query = useLoadedCrops();
   const { crops, nameOf } = useCrops();
   const searchCrops = useCropSearch(crops);
 

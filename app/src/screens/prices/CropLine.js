@@ -1,6 +1,7 @@
 import { cropName } from '@feria/domain/cropSearch';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../i18n/dotted';
 import PriceLine from './PriceLine';
 import { useSeriesText } from './useSeriesText';
 
@@ -13,6 +14,7 @@ const CropLine = ({ crop, ...props }) => {
     <PriceLine
       title={cropName(crop, language)}
       detail={text.where(crop)}
+      note={dotted(text.period(crop), text.publisher(crop))}
       series={crop}
       unit={crop.unit}
       onPress={() =>

@@ -10,6 +10,7 @@ import { dotted } from '../../i18n/dotted';
 import { SPACE } from '../../theme';
 import CropPosts from '../home/CropPosts';
 import CropOrders from '../market/CropOrders';
+import Conversions from './Conversions';
 import LatestPrice from './LatestPrice';
 import OtherPlaces from './OtherPlaces';
 import SourceCard from './SourceCard';
@@ -24,26 +25,32 @@ const CropScreen = ({ route }) => {
   const { t } = useTranslation();
   const { language } = useFormat();
   const text = useSeriesText();
-  const { query, history, crop, series } = useCropPrices(route.params);
-  const isPreview = Boolean(series) && !history;
+  const { pageQuery, query, history, crop, series } = useCropPrices(
+    route.params,
+  );
 
   const header = (
     <Header
       title={crop ? cropName(crop, language) : t('prices.crop')}
       subtitle={series && dotted(text.where(series), text.publisher(series))}
-      actions={crop && <WatchButton cropId={cropId} />}
+      actions={
+        series && (
+          <WatchButton
+            cropId={cropId}
+            series={series}
+            allSeries={history?.allSeries ?? [series]}
+          />
+        )
+      }
     />
   );
 
   return (
-    <Page
-      header={header}
-      query={isPreview ? undefined : query}
-      onRefresh={query.refetch}
-    >
+    <Page header={header} query={pageQuery} onRefresh={query.refetch}>
       {series ? (
         <Card gap={SPACE.gap}>
-          <LatestPrice crop={crop} series={series} />
+          <LatestPrice series={series} unit={crop.unit} />
+          <Conversions crop={crop} price={series.latestPrice} />
           <Loaded query={query}>{data => <Trend history={data} />}</Loaded>
         </Card>
       ) : (

@@ -22,6 +22,8 @@ const Figures = ({ figures }) => {
   );
 };
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+});
 
 export default Figures;

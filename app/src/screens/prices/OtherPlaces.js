@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Note from '../../components/Note';
+import { dotted } from '../../i18n/dotted';
 import { selectSettings } from '../../store/settings';
 import LinesCard from './LinesCard';
 import PriceLine from './PriceLine';
@@ -20,10 +21,19 @@ const OtherPlaces = ({ cropId, history }) => {
     series => series.id !== history.series.id,
   );
 
-  const wordsOf = series =>
-    series.level === 'world'
-      ? { title: t('prices.places.world'), detail: text.place(series) }
-      : { title: text.place(series), detail: text.level(series) };
+  const wordsOf = series => {
+    const [place, level, period] = [
+      text.place(series),
+      text.level(series),
+      text.period(series),
+    ];
+    if (series.source === 'national')
+      return { title: place, note: dotted(level, period) };
+    const note = dotted(period, text.publisher(series));
+    return series.level === 'world'
+      ? { title: t('prices.places.world'), detail: place, note }
+      : { title: place, detail: level, note };
+  };
 
   const renderSeries = series => (
     <PriceLine

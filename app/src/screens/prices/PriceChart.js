@@ -122,6 +122,7 @@ const useStyles = themedStyles(colors => ({
   chart: { pointerEvents: 'box-only', userSelect: 'none' },
   track: { flexDirection: 'row' },
   readOut: {
+    flexShrink: 1,
     paddingHorizontal: 10,
     paddingVertical: 4,
     overflow: 'hidden',

@@ -5,14 +5,15 @@ import Price from '../../components/Price';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import AgeNote from './AgeNote';
 import ChangeBadge from './ChangeBadge';
-import PeriodNote from './PeriodNote';
 
 /** A series' latest price and change, as one button. `as` is Card where it stands alone on the page. */
 const PriceLine = ({
   as: Frame = Touchable,
   title,
   detail,
+  note,
   series,
   unit,
   onPress,
@@ -24,10 +25,12 @@ const PriceLine = ({
       <Row wrap>
         <Column style={styles.words}>
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" color="soft">
-            {detail}
-          </Text>
-          <PeriodNote series={series} />
+          {detail && (
+            <Text variant="caption" color="soft">
+              {detail}
+            </Text>
+          )}
+          <AgeNote series={series} text={note} />
           {children}
         </Column>
         <Column gap={4} style={styles.figures}>
@@ -44,7 +47,7 @@ const PriceLine = ({
 
 const styles = StyleSheet.create({
   // With less room than this, the figures move under the words.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   figures: { marginLeft: 'auto', alignItems: 'flex-end' },
   change: { alignSelf: 'flex-end' },
 });

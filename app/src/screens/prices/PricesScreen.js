@@ -64,19 +64,23 @@ const PricesScreen = () => {
     </Header>
   );
 
-  const top = list.crops.length > 0 && text === '' && (
+  const top = list.crops.length > 0 && (
     <>
-      <Chips
-        scroll
-        label={t('prices.category')}
-        options={[null, ...CROP_CATEGORIES].map(value => ({
-          value,
-          label: t(`prices.categories.${value ?? 'all'}`),
-        }))}
-        value={category}
-        onChange={setCategory}
-      />
-      <PriceNotices list={list} onChooseProvince={chooseProvince} />
+      {text === '' && (
+        <Chips
+          scroll
+          label={t('prices.category')}
+          options={[null, ...CROP_CATEGORIES].map(value => ({
+            value,
+            label: t(`prices.categories.${value ?? 'all'}`),
+          }))}
+          value={category}
+          onChange={setCategory}
+        />
+      )}
+      {list.rows.length > 0 && (
+        <PriceNotices list={list} onChooseProvince={chooseProvince} />
+      )}
     </>
   );
 

@@ -23,7 +23,11 @@ const SourceCard = ({ history: { series, printed } }) => {
         <Text variant="strong">
           {measure
             ? `${price} ${t(`prices.per.${measure}`)}`
-            : `${text.pack(printed.pack, printed.packKg)}: ${price}`}
+            : t('prices.about.pack', {
+                pack: printed.pack,
+                weight: text.weight(printed.packKg),
+                price,
+              })}
         </Text>
       </Card>
       <Text>

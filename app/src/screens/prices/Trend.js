@@ -29,9 +29,10 @@ const Trend = ({ history }) => {
   const isShort =
     firstDate.slice(0, 7) > rangeStart(series.latestDate, range).slice(0, 7);
   const caveats = [
-    isShort &&
-      t('prices.chart.short', { period: text.period(series, firstDate) }),
-    !isShort && points.length === 1 && t('prices.chart.lonely'),
+    points.length === 1
+      ? t('prices.chart.lonely')
+      : isShort &&
+        t('prices.chart.short', { period: text.period(series, firstDate) }),
     unbrokenRuns(points, series.frequency).length > 1 && t('prices.chart.gaps'),
   ].filter(Boolean);
 

@@ -6,7 +6,7 @@ import { useWatchesQuery } from '../../store/crops';
 import WatchSheet from './WatchSheet';
 
 /** The star in a crop's header, filled while she watches it. */
-const WatchButton = ({ cropId }) => {
+const WatchButton = ({ cropId, ...shown }) => {
   const { t } = useTranslation();
   const asUser = useAsUser();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,6 +26,7 @@ const WatchButton = ({ cropId }) => {
         <WatchSheet
           cropId={cropId}
           watch={watch}
+          {...shown}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import { amountText, parseAmount } from '@feria/domain/amounts';
+import { chooseHeadline } from '@feria/domain/priceSeries';
 import { validateWatch } from '@feria/domain/priceWatches';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,7 +13,6 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
-import { useCrops } from '../../hooks/useCrops';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import {
@@ -29,13 +29,14 @@ const readWatch = values => {
   return { alertPct: error ? NaN : value };
 };
 
-/** Starts, changes or ends the `watch` of a crop. It follows the price that the list shows for her province. */
-const WatchSheet = ({ cropId, watch, onClose }) => {
+/** Starts, changes or ends the `watch` of a crop. It follows the province of the `series` on screen, or else hers. */
+const WatchSheet = ({ cropId, series, allSeries, watch, onClose }) => {
   const { t } = useTranslation();
   const { language } = useFormat();
   const text = useSeriesText();
-  const crop = useCrops().cropById(cropId);
-  const { province } = useSelector(selectSettings);
+  const settings = useSelector(selectSettings);
+  const province = series.province ?? settings.province;
+  const where = text.where(chooseHeadline(allSeries, province));
   const [watchCrop] = useWatchCropMutation();
   const [unwatchCrop, isStopping] = useAction(useUnwatchCropMutation);
 
@@ -75,11 +76,7 @@ const WatchSheet = ({ cropId, watch, onClose }) => {
         onClose={onClose}
         footer={footer}
       >
-        {crop?.sourceSeries && (
-          <Text>
-            {t('prices.watch.explanation', { where: text.where(crop) })}
-          </Text>
-        )}
+        <Text>{t('prices.watch.explanation', { where })}</Text>
         <ChipsField
           label={t('prices.watch.alert')}
           options={[

@@ -36,12 +36,9 @@ export const priceTicks = prices => {
   );
 };
 
-/** Dates a round number of months apart, counted back from the last one, and no more than `room` of them. */
-const dateTicks = ({ lastDate, months, period, room }) => {
-  const step =
-    MONTH_STEPS.find(
-      each => each % period === 0 && Math.floor(months / each) < room,
-    ) ?? months + 1;
+/** Dates a round number of months apart, and at least `leastStep`, counted back from the last one. */
+const dateTicks = ({ lastDate, months, leastStep }) => {
+  const step = MONTH_STEPS.find(each => each >= leastStep) ?? months + 1;
   return countTo(Math.floor(months / step))
     .map(index => monthsBefore(lastDate, index * step))
     .reverse();
@@ -91,8 +88,10 @@ export const layOutChart = ({
     dates: dateTicks({
       lastDate,
       months,
-      period: MONTHS_PER_PERIOD[frequency],
-      room: Math.floor(span / dateLabelWidth) + 1,
+      leastStep: Math.max(
+        MONTHS_PER_PERIOD[frequency],
+        (months * dateLabelWidth) / span,
+      ),
     }).map(date => ({ date, x: xOf(date) })),
   };
 };

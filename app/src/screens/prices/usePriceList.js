@@ -1,17 +1,11 @@
-import { isEcuadorian, isLocal } from '@feria/domain/priceSeries';
+import { isLocal } from '@feria/domain/priceSeries';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useCrops, useCropSearch } from '../../hooks/useCrops';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCropsQuery } from '../../store/crops';
 import { selectSettings } from '../../store/settings';
-
-const SECTIONS = ['local', 'national', 'abroad'];
-
-const sectionOf = (crop, province) => {
-  if (isLocal(crop, province)) return 'local';
-  return isEcuadorian(crop) ? 'national' : 'abroad';
-};
+import { sectionsOf } from './priceSections';
 
 /** The crop list's query, loaded again whenever its answer is for another province than the chosen one. */
 const useProvinceQuery = () => {
@@ -26,21 +20,15 @@ const useProvinceQuery = () => {
   return { query, province, isBehind };
 };
 
-/**
- * The rows of the Prices screen: what a search finds, closest first, or else a category's crops under a heading each
- * for her province, the rest of Ecuador and abroad.
- */
+/** The rows of the Prices screen: what a search finds, closest first, or else a category's crops under headings. */
 export const usePriceList = ({ text, category }) => {
   const { query, province, isBehind } = useProvinceQuery();
   const { crops } = useCrops();
 
-  const sections = useMemo(() => {
-    const priced = crops.filter(crop => crop.sourceSeries);
-    return SECTIONS.map(id => ({
-      id,
-      members: priced.filter(crop => sectionOf(crop, province) === id),
-    }));
-  }, [crops, province]);
+  const sections = useMemo(
+    () => sectionsOf(crops, province),
+    [crops, province],
+  );
   const nearestFirst = useMemo(
     () => sections.flatMap(({ members }) => members),
     [sections],
@@ -59,7 +47,7 @@ export const usePriceList = ({ text, category }) => {
     province,
     isBehind,
     crops: nearestFirst,
-    hasLocalPrices: sections[0].members.length > 0,
+    hasLocalPrices: crops.some(crop => isLocal(crop, province)),
     rows: text.trim() ? search(text) : sections.flatMap(sectionRows),
   };
 };

@@ -1,5 +1,5 @@
 import { formatPeriod } from '@feria/domain/prices';
-import { kgToPounds } from '@feria/domain/units';
+import { KG_PER_UNIT, kgToPounds } from '@feria/domain/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../i18n/dotted';
@@ -17,12 +17,9 @@ export const useSeriesText = () => {
     place,
     where: series => dotted(level(series), place(series)),
     publisher: series => t(`prices.publishers.${series.publisher}`),
-    pack: (pack, kg) =>
-      t('prices.pack', {
-        pack,
-        kg: number(kg),
-        pounds: number(kgToPounds(kg), 1),
-      }),
+    // A quintal is known by its two decimals; other packs are only about that heavy.
+    weight: kg =>
+      `${number(kg, kg === KG_PER_UNIT.quintal ? 2 : 1)}\u00a0kg (${number(kgToPounds(kg), 1)}\u00a0lb)`,
     period: (series, date = series.latestDate) =>
       formatPeriod(date, series.frequency, language),
   };

@@ -26,8 +26,11 @@ export default {
     industrial: 'Industrial',
   },
   sections: {
-    local: 'In {{province}}',
-    national: 'Around the country',
+    localFarms: 'At the farm gate in {{province}}',
+    localMarkets: 'In the markets of {{province}}',
+    main: 'The country’s main crops',
+    national: 'More of the country’s crops',
+    yearly: 'With only a yearly price',
     abroad: 'Priced only in other countries',
   },
   notices: {
@@ -36,7 +39,7 @@ export default {
       'There are no recent prices from {{province}}. These are from other places.',
     loading: 'Looking for prices in {{province}}…',
     behind:
-      'Prices for {{province}} will load when there is signal. Until then, check which place each one is from.',
+      'Prices for {{province}} will load when there is signal. Check where each one is from.',
     outdated: 'Data with this clock may be outdated.',
   },
   levels: { farm_gate: 'Farm gate', wholesale: 'Wholesale', world: 'World' },
@@ -63,7 +66,6 @@ export default {
   },
   against: '{{period}}, against {{previous}}',
   noPrevious: 'no earlier price to compare with',
-  pack: '{{pack}} of {{kg}} kg ({{pounds}} lb)',
   range: 'Period of the chart',
   ranges: { '1M': '1M', '6M': '6M', '1Y': '1Y', '5Y': '5Y' },
   spokenRanges: {
@@ -78,7 +80,7 @@ export default {
       'Chart of {{count}} prices: from {{first}} to {{last}}. The lowest was {{lowest}} and the highest {{highest}}.',
     point: '{{price}} in {{period}}',
     onePoint: 'This period has only one price: {{point}}.',
-    lonely: 'Only one price was published in this period.',
+    lonely: 'We have only one price in this period.',
     short: 'We only have prices since {{period}}.',
     gaps: 'Where the line is dotted there is no data.',
   },
@@ -92,6 +94,7 @@ export default {
   about: {
     title: 'Where this price comes from',
     printed: 'As published for {{period}}',
+    pack: '“{{pack}}” of {{weight}}: {{price}}',
     source: 'Source: {{publisher}}.',
     advice:
       'Use it for reference only: your price depends on quality, volume and the day.',

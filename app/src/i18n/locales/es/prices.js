@@ -26,8 +26,11 @@ export default {
     industrial: 'Industriales',
   },
   sections: {
-    local: 'En {{province}}',
-    national: 'En el país',
+    localFarms: 'Al productor en {{province}}',
+    localMarkets: 'En los mercados de {{province}}',
+    main: 'Cultivos principales del país',
+    national: 'Más cultivos del país',
+    yearly: 'Solo con precio anual',
     abroad: 'Solo con precio de otros países',
   },
   notices: {
@@ -36,7 +39,7 @@ export default {
       'No hay precios recientes de {{province}}. Estos son de otros lugares.',
     loading: 'Buscando los precios de {{province}}…',
     behind:
-      'Los precios de {{province}} se cargarán cuando haya señal. Mientras tanto, fíjate de qué lugar es cada uno.',
+      'Los precios de {{province}} se cargarán cuando haya señal. Fíjate de dónde es cada uno.',
     outdated: 'Los datos con este reloj pueden estar desactualizados.',
   },
   levels: { farm_gate: 'Productor', wholesale: 'Mayorista', world: 'Mundial' },
@@ -64,7 +67,6 @@ export default {
   },
   against: '{{period}}, frente a {{previous}}',
   noPrevious: 'sin un precio anterior para comparar',
-  pack: '{{pack}} de {{kg}} kg ({{pounds}} lb)',
   range: 'Período del gráfico',
   ranges: { '1M': '1M', '6M': '6M', '1Y': '1A', '5Y': '5A' },
   spokenRanges: {
@@ -79,7 +81,7 @@ export default {
       'Gráfico de {{count}} precios: de {{first}} a {{last}}. El más bajo fue {{lowest}} y el más alto, {{highest}}.',
     point: '{{price}} en {{period}}',
     onePoint: 'En este período hay un solo precio: {{point}}.',
-    lonely: 'En este período se publicó un solo precio.',
+    lonely: 'Solo tenemos un precio en este período.',
     short: 'Solo tenemos precios desde {{period}}.',
     gaps: 'Donde la línea es punteada no hay dato.',
   },
@@ -93,6 +95,7 @@ export default {
   about: {
     title: 'De dónde sale este precio',
     printed: 'Así se publicó para {{period}}',
+    pack: '{{pack}} de {{weight}}: {{price}}',
     source: 'Fuente: {{publisher}}.',
     advice:
       'Úsalo solo de referencia: tu precio depende de la calidad, el volumen y el día.',
@@ -102,7 +105,7 @@ export default {
     edit: 'Sigues este cultivo',
     follow: 'Seguir',
     stop: 'Dejar de seguir',
-    explanation: 'Verás este precio en tu Panel: {{where}}.',
+    explanation: 'Tu Panel mostrará este precio: {{where}}.',
     alert: 'Avísame si sube o baja al menos',
     noAlert: 'Sin aviso',
     percent: '{{percent}} %',
