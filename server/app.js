@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { accountRoutes } from './accounts/routes.js';
 import { authenticate } from './accounts/sessions.js';
@@ -11,30 +10,33 @@ import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { notFound } from './platform/errors.js';
 import { guardRoutes } from './platform/http/access.js';
-import { replyWithError } from './platform/http/errorReplies.js';
+import { drainOnClose } from './platform/http/draining.js';
+import {
+  refuseConnection,
+  replyWithError,
+} from './platform/http/errorReplies.js';
+import { describeApi, tagged } from './platform/http/openApi.js';
 import { checkRequestInput } from './platform/http/requestInput.js';
-import { setSecurityHeaders } from './platform/http/securityHeaders.js';
+import { secureAnswers } from './platform/http/securityHeaders.js';
 import { serviceRoutes } from './platform/http/serviceRoutes.js';
 import { webApp } from './platform/http/webApp.js';
 import { priceRoutes } from './prices/routes.js';
-import { version } from './version.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 // Long enough for an 8 MB photo over a poor connection.
 const REQUEST_TIMEOUT_MS = 300_000;
 
-const ROUTES = [
-  serviceRoutes,
-  webApp,
-  accountRoutes,
-  priceRoutes,
-  mediaRoutes,
-  orderRoutes,
-  dealRoutes,
-  communityRoutes,
-  moderationRoutes,
-  notificationRoutes,
-];
+const AREAS = {
+  Service: serviceRoutes,
+  Accounts: accountRoutes,
+  Prices: priceRoutes,
+  Photos: mediaRoutes,
+  Orders: orderRoutes,
+  Deals: dealRoutes,
+  Community: communityRoutes,
+  Moderation: moderationRoutes,
+  Notifications: notificationRoutes,
+};
 
 export const buildApp = async context => {
   const app = Fastify({
@@ -43,12 +45,16 @@ export const buildApp = async context => {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseConnection,
+    // A request that arrives on an open connection while the server stops is served like any other.
+    return503OnClosing: false,
   });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) =>
     replyWithError(notFound(), request, reply),
   );
-  setSecurityHeaders(app);
+  secureAnswers(app);
+  drainOnClose(app);
   guardRoutes(app, token => authenticate(context, token));
   checkRequestInput(app);
 
@@ -57,14 +63,9 @@ export const buildApp = async context => {
     threshold: 512,
     globalDecompression: false,
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Feria', version },
-      components: {
-        securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-  });
-  for (const routes of ROUTES) await app.register(routes, { context });
+  await describeApi(app);
+  await app.register(webApp);
+  for (const [area, routes] of Object.entries(AREAS))
+    await app.register(tagged(area, routes), { context });
   return app;
 };

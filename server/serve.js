@@ -24,6 +24,8 @@ const stopSignal = () =>
 
 /** Serves until told to stop, then finishes the requests and jobs under way. */
 export const serve = async () => {
+  // A log file on a full disk must not end the server.
+  process.stderr.on('error', () => {});
   const context = await openContext();
   try {
     await loadStarterPrices(context);

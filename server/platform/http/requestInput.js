@@ -1,3 +1,4 @@
+import AjvCompiler from '@fastify/ajv-compiler';
 import { invalid } from '../errors.js';
 
 // PostgreSQL cannot store NUL, and neither engine can store half of a surrogate pair.
@@ -17,8 +18,17 @@ const refuseUnstorable = (input = {}) => {
   }
 };
 
+// A path, a query and a header hold only text, which must be converted. In JSON, `true` must not become a price of 1.
+const validators = AjvCompiler();
+const converting = validators({}, { customOptions: {} });
+const exact = validators({}, { customOptions: { coerceTypes: false } });
+
 /** What holds for the input of every route, whatever its schema says. */
 export const checkRequestInput = app => {
+  app.setValidatorCompiler(route =>
+    (route.httpPart === 'body' ? exact : converting)(route),
+  );
+
   app.removeContentTypeParser('text/plain');
 
   // Many clients name a type even for a POST that has no body.

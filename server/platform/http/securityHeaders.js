@@ -1,4 +1,4 @@
-const API_HEADERS = {
+export const API_HEADERS = {
   'x-content-type-options': 'nosniff',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'referrer-policy': 'no-referrer',
@@ -17,10 +17,14 @@ export const PAGE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-export const setSecurityHeaders = app =>
+export const setSecurityHeaders = (request, reply) => {
+  reply.headers(API_HEADERS);
+  if (request.protocol === 'https')
+    reply.header('strict-transport-security', 'max-age=31536000');
+};
+
+export const secureAnswers = app =>
   app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(API_HEADERS);
-    if (request.protocol === 'https')
-      reply.header('strict-transport-security', 'max-age=31536000');
+    setSecurityHeaders(request, reply);
     done();
   });

@@ -17,10 +17,4 @@ export const serviceRoutes = async (app, { context: { db } }) => {
       return { status: 'ok' };
     },
   );
-
-  app.get(
-    '/openapi.json',
-    { config: { access: 'guest' }, schema: { hide: true } },
-    async () => app.swagger(),
-  );
 };
