@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { KINDS } from '@feria/domain/orderKinds';
 import { validateOrder } from '@feria/domain/orders';
 import { recountAllTrust } from '../deals/trust.js';
@@ -19,6 +20,8 @@ test('the demo is a varied market that keeps every rule', async t => {
   const orders = await ordersAt(guest, 'limit=50');
 
   assert.equal(orders.length, 250);
+  const page = await guest.get('/orders?lat=-1&lng=-79');
+  assert.ok(gzipSync(JSON.stringify(page.body)).length <= 4096);
   assert.deepEqual(distinct(orders, 'kind'), new Set(KINDS));
   assert.ok(
     distinct(orders, 'cropId').size > 30 &&

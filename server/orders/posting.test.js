@@ -166,6 +166,16 @@ test('an edit changes only what it names, and null clears a field', async t => {
   });
 });
 
+test('an amount sent as text is read as the form reads it', async t => {
+  const { rosa } = await startMarket(t);
+
+  const { id, price } = await postOrder(rosa, { price: '18,5' });
+  const { body } = await rosa.patch(`/orders/${id}`, { quantity: '2.000' });
+
+  assert.equal(price, 18.5);
+  assert.deepEqual(body.error.fields, { quantity: 'amount_ambiguous' });
+});
+
 test('two edits at once both hold', async t => {
   const { rosa } = await startMarket(t);
   const url = `/orders/${(await postOrder(rosa)).id}`;

@@ -8,7 +8,7 @@ import { idempotencyHeader } from '../platform/idempotency.js';
 import { contactOwner } from './contact.js';
 import { closeOrder, createOrder, deleteOrder, editOrder } from './posting.js';
 import { readOrderDetail } from './reading.js';
-import { orderBody, orderSchema } from './schemas.js';
+import { orderBody, orderSchema, readTypedAmounts } from './schemas.js';
 import { searchRoutes } from './search/routes.js';
 
 const onOrder = (access, summary, schema) => ({
@@ -35,6 +35,7 @@ export const orderRoutes = async (app, { context }) => {
     '/orders',
     {
       config: { access: 'user' },
+      preValidation: readTypedAmounts,
       schema: {
         summary: 'Post an order',
         headers: idempotencyHeader,
@@ -63,9 +64,12 @@ export const orderRoutes = async (app, { context }) => {
 
   app.patch(
     '/orders/:id',
-    onOrder('user', 'Edit my open order; null clears a field', {
-      body: orderBody,
-    }),
+    {
+      ...onOrder('user', 'Edit my open order; null clears a field', {
+        body: orderBody,
+      }),
+      preValidation: readTypedAmounts,
+    },
     answerAfter(editOrder),
   );
 
