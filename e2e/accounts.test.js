@@ -3,10 +3,7 @@ import { postOrder } from '../server/orders/testOrders.js';
 import { PASSWORD } from '../server/testing/client.js';
 import { picture } from '../server/testing/photos.js';
 import { inspect } from './support/inspect.js';
-import { press, see, story } from './support/story.js';
-
-const fill = (page, label, text) =>
-  page.getByLabel(label, { exact: true }).fill(text);
+import { fill, press, see, story } from './support/story.js';
 
 story(
   'a guest who taps Follow registers, and comes back following',
@@ -72,6 +69,7 @@ story(
   async ({ server, open }) => {
     const rosa = await server.signUp('rosa');
     const page = await open('perfil', { user: rosa });
+    await see(page, 'Cómo subir tu confianza');
     await press(page, 'Editar perfil');
     const chooser = page.waitForEvent('filechooser');
     await press(page, 'Galería');
@@ -102,7 +100,7 @@ story(
     await inspect(page, 'notification-settings');
     await press(page, 'Volver');
 
-    await press(page, /Cambiar de usuario/);
+    await press(page, /Cambiar mi usuario/);
     await fill(page, 'Nombre de usuario', 'finca_rosa');
     await inspect(page, 'change-username');
     await press(page, 'Guardar');

@@ -55,7 +55,10 @@ export const openApp = async ({ link, user } = {}) => {
 export const press = async (
   name,
   role = /^(button|tab|radio|checkbox|switch)$/,
-) => fireEvent.press(await screen.findByRole(role, { name }));
+) => {
+  // Not returned: a handler that opens a dialog ends only when that is answered.
+  fireEvent.press(await screen.findByRole(role, { name }));
+};
 
 export const type = async (label, text) => {
   const field = await screen.findByLabelText(label);

@@ -16,11 +16,11 @@ const storedAs = (user, fields) =>
 test('acceptance check 11: changing to a taken username shows an error and changes nothing', async () => {
   const [rosa] = [await server.signUp('rosa'), await server.signUp('luis')];
   await openApp({ link: 'ajustes', user: rosa });
-  await press(/Cambiar de usuario/);
+  await press(/Cambiar mi usuario/);
   await type('Nombre de usuario', 'Luis');
   await press('Guardar');
   await see('Ese nombre de usuario ya está en uso. Prueba con otro.');
-  await see('Ahora eres rosa');
+  await see('Tu usuario actual es rosa');
   expect((await accountOf(rosa)).username).toBe('rosa');
 });
 
@@ -45,7 +45,7 @@ test("signing in brings the account's language, and keeps a theme chosen on this
   await type('Correo', 'Marta@example.com ');
   await type('Contraseña', PASSWORD);
   await press('Entrar');
-  await see('Edit profile');
+  await see('No orders yet');
   expect(device.colorScheme).toBe('dark');
   await storedAs(user, { language: 'en', theme: 'dark' });
 });

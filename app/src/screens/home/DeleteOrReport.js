@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showDialog } from '../../components/DialogHost';
 import IconButton from '../../components/IconButton';
+import ReportButton from '../../components/ReportButton';
 import { useAction } from '../../hooks/useAction';
-import { useAsUser, useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/useUser';
 import { useDeleteCommentMutation } from '../../store/comments';
 import { useDeletePostMutation } from '../../store/posts';
 
@@ -15,9 +15,7 @@ const DELETIONS = {
 /** The one action on a post or a comment: its author deletes it, and anyone else reports it. */
 const DeleteOrReport = ({ type, item, onDeleted, onHeader }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const user = useUser();
-  const asUser = useAsUser();
   const [remove, isRemoving] = useAction(DELETIONS[type]);
 
   const askToDelete = async () => {
@@ -30,24 +28,23 @@ const DeleteOrReport = ({ type, item, onDeleted, onHeader }) => {
     });
     if (isSure && (await remove(item))) onDeleted?.();
   };
-  const report = () =>
-    asUser(() =>
-      navigation.push('Report', { targetType: type, targetId: item.id }),
-    );
 
-  const action =
-    user?.id === item.authorId
-      ? {
-          icon: 'trash-outline',
-          label: t(`community.delete.${type}.label`),
-          onPress: askToDelete,
-        }
-      : {
-          icon: 'flag-outline',
-          label: t(`community.report.${type}`),
-          onPress: report,
-        };
-  return <IconButton onHeader={onHeader} disabled={isRemoving} {...action} />;
+  return user?.id === item.authorId ? (
+    <IconButton
+      onHeader={onHeader}
+      icon="trash-outline"
+      label={t(`community.delete.${type}.label`)}
+      disabled={isRemoving}
+      onPress={askToDelete}
+    />
+  ) : (
+    <ReportButton
+      onHeader={onHeader}
+      targetType={type}
+      targetId={item.id}
+      label={t(`community.report.${type}`)}
+    />
+  );
 };
 
 export default DeleteOrReport;

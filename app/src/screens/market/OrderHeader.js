@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import ReportButton from '../../components/ReportButton';
 import { showToast } from '../../components/ToastHost';
-import { useAsUser } from '../../hooks/useUser';
 import { dotted } from '../../i18n/dotted';
 import { linkTo } from '../../navigation/links';
 import { shareText } from '../../services/share';
@@ -12,13 +11,9 @@ import { useOrderWords } from './useOrderWords';
 const OrderHeader = ({ order, isOwn }) => {
   const { t } = useTranslation();
   const words = useOrderWords();
-  const navigation = useNavigation();
-  const asUser = useAsUser();
   if (!order) return <Header title={t('market.order.title')} />;
 
   const kind = t(`market.kinds.${order.kind}`);
-  const report = () =>
-    navigation.push('Report', { targetType: 'order', targetId: order.id });
   const share = async () => {
     const lines = [
       `${kind}: ${order.title}`,
@@ -39,11 +34,11 @@ const OrderHeader = ({ order, isOwn }) => {
         onPress={share}
       />
       {!isOwn && (
-        <IconButton
+        <ReportButton
           onHeader
-          icon="flag-outline"
+          targetType="order"
+          targetId={order.id}
           label={t('market.order.report')}
-          onPress={() => asUser(report)}
         />
       )}
     </>

@@ -6,8 +6,8 @@ import Page from '../../components/Page';
 import { askToSignIn } from '../../navigation/signIn';
 import LinkRow from '../account/LinkRow';
 import EnglishOffer from './EnglishOffer';
+import HeaderLink from './HeaderLink';
 import ProfileHeader from './ProfileHeader';
-import SettingsButton from './SettingsButton';
 
 const BENEFITS = {
   post: 'storefront-outline',
@@ -23,7 +23,7 @@ const GuestProfile = () => {
         <ProfileHeader
           title={t('profile.guest.title')}
           subtitle={t('profile.guest.subtitle')}
-          actions={<SettingsButton />}
+          actions={<HeaderLink to="Settings" />}
         />
       }
     >

@@ -4,7 +4,12 @@ import Badge from '../../components/Badge';
 import PressBadge from '../../components/PressBadge';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { ROLE_ICONS } from '../account/RolesField';
+
+const ROLE_ICONS = {
+  producer: 'leaf-outline',
+  buyer: 'basket-outline',
+  worker: 'people-outline',
+};
 
 /** The name that a person chose, their badge and their roles: whichever of those they have. */
 const Introduction = ({

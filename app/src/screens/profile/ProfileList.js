@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListPage from '../../components/ListPage';
 import Segments from '../../components/Segments';
@@ -68,14 +67,7 @@ const ProfileList = ({ query, isOwn, actions }) => {
         <>
           <Introduction profile={profile} />
           <TrustCard profile={profile} isOwn={isOwn} />
-          {isOwn ? (
-            <Button
-              kind="secondary"
-              icon="create-outline"
-              label={t('account.edit.title')}
-              onPress={() => navigation.navigate('EditProfile')}
-            />
-          ) : (
+          {!isOwn && (
             <FollowButton profile={profile} isReloading={query.isFetching} />
           )}
           <RecentDeals username={username} />

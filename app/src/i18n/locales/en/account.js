@@ -2,7 +2,7 @@ export default {
   fields: {
     username: 'Username',
     usernameHint:
-      'How others will see you. {{minUsername}} to {{maxUsername}} letters, numbers or _, like finca_elsol.',
+      'How others will see you. {{minUsername}} to {{maxUsername}} letters or numbers, with no spaces: finca_elsol.',
     email: 'Email',
     emailHint: 'You sign in with it. Nobody else sees it.',
     password: 'Password',
@@ -49,7 +49,7 @@ export default {
   },
   username: {
     title: 'Change username',
-    current: 'You are now {{username}}',
+    current: 'Yours is now {{username}}',
     rule: 'You can change your username once every {{renameDays}} days. You keep your trust score and your orders.',
     wait: 'You changed it recently. You can change it again on {{date}}.',
     saved: 'Your username is {{username}}.',
@@ -131,7 +131,7 @@ export default {
   about: {
     title: 'About Feria',
     subtitle: "Prices and a market for Ecuador's farms",
-    summary: 'What it is, and where the data comes from',
+    summary: 'What it is, and its data sources',
     independent: {
       title: 'Independent',
       text: 'Feria does not belong to, and is not affiliated with, any government body.',

@@ -2,7 +2,7 @@ export default {
   fields: {
     username: 'Nombre de usuario',
     usernameHint:
-      'Así te verán los demás. De {{minUsername}} a {{maxUsername}} letras, números o _, como finca_elsol.',
+      'Así te verán los demás. De {{minUsername}} a {{maxUsername}} letras o números, sin espacios: finca_elsol.',
     email: 'Correo',
     emailHint: 'Te sirve para entrar. Nadie más lo ve.',
     password: 'Contraseña',
@@ -47,8 +47,8 @@ export default {
     saved: 'Guardamos tu perfil.',
   },
   username: {
-    title: 'Cambiar de usuario',
-    current: 'Ahora eres {{username}}',
+    title: 'Cambiar mi usuario',
+    current: 'Tu usuario actual es {{username}}',
     rule: 'Puedes cambiar tu nombre de usuario una vez cada {{renameDays}} días. Conservas tu confianza y tus anuncios.',
     wait: 'Lo cambiaste hace poco. Podrás cambiarlo de nuevo el {{date}}.',
     saved: 'Tu nombre de usuario es {{username}}.',
