@@ -105,6 +105,7 @@ test('a file whose chunk ends exactly at the limit is still seen to be too large
   ];
   const answer = await ana.post('/media', Readable.from(chunks), {
     'content-type': 'multipart/form-data; boundary=x',
+    'transfer-encoding': 'chunked',
   });
   assert.deepEqual(refusal(answer), [413, 'photo_too_large']);
 });
