@@ -31,6 +31,10 @@ export const remembering = work => {
 /** The form in which names are compared: with no case, accents, spaces or punctuation. */
 export const keyOf = remembering(cell => squash(String(cell)));
 
+/** Maps each name that `namesOf` gives a row, as a key, to that row. */
+export const byNames = (rows, namesOf) =>
+  new Map(rows.flatMap(row => namesOf(row).map(name => [keyOf(name), row])));
+
 export const isFilled = cell => cell !== '';
 
 /** A title or a footnote: words alone on their row. */

@@ -1,6 +1,6 @@
 import { keyOf, Refusal } from './cells.js';
 import { readEntries } from './entries.js';
-import { seriesId } from './places.js';
+import { betterSpelling, seriesId } from './places.js';
 
 const MAX_PRICES = 1_500_000;
 const MAX_LISTED = 1000;
@@ -8,9 +8,6 @@ const PROGRESS_ROWS = 50_000;
 
 const getOrAdd = (map, key, create) =>
   map.get(key) ?? map.set(key, create()).get(key);
-
-// A name that Feria does not know keeps its accents if any month's spelling has them, whatever the order of rows.
-export const betterSpelling = (a, b) => (a > b ? a : b);
 
 /**
  * Reads a file into memory, with no use of the database. `crops` maps a crop's id to its series by id, each with the
@@ -24,24 +21,30 @@ export const collectPrices = async (file, { today, onProgress }) => {
   let entries = 0;
   let prices = 0;
 
+  const seriesFor = (cropId, { cropIds, publisher, where }) => {
+    const { level, place, province } = where;
+    const identity = { cropId, publisher, level, place, province };
+    const id = seriesId(identity);
+    // A world price serves several varieties, but is one row in the report.
+    const isCopy = cropId !== cropIds[0];
+    const ofCrop = getOrAdd(crops, cropId, () => new Map());
+    const series = getOrAdd(ofCrop, id, () => ({
+      id,
+      ...identity,
+      isCopy,
+      rows: [],
+    }));
+    series.place = betterSpelling(series.place, place);
+    return series;
+  };
+
   const addPrice = (entry, sheet, line) => {
-    const { cropIds, publisher, where, date, price, packed } = entry;
     if (++prices > MAX_PRICES)
       throw new Error(`it has over ${MAX_PRICES} prices: split it by year`);
+    const { date, price, packed } = entry;
     const { pack, packKg } = packed;
     const row = { date, price, pack, packKg, sheet, line };
-    for (const cropId of cropIds) {
-      const identity = { cropId, publisher, ...where };
-      const id = seriesId(identity);
-      const series = getOrAdd(
-        getOrAdd(crops, cropId, () => new Map()),
-        id,
-        // A world price serves several varieties, but is one row in the report.
-        () => ({ id, ...identity, rows: [], isCopy: cropId !== cropIds[0] }),
-      );
-      series.place = betterSpelling(series.place, where.place);
-      series.rows.push(row);
-    }
+    for (const cropId of entry.cropIds) seriesFor(cropId, entry).rows.push(row);
   };
 
   const addUnknown = (name, sheet, line) => {

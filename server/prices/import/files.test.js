@@ -109,7 +109,7 @@ test('accented letters survive wherever the chunks of a long file fall', async (
 test('a file that cannot be read is refused with the cause', async () => {
   const xlsx = await buffer(workbook({ Nacional: [HEADER, ...ROWS] }));
   const damaged = Buffer.from(xlsx);
-  damaged[xlsx.indexOf('xl/s0.xml') + 60] ^= 1;
+  damaged[xlsx.indexOf('xl/s0.xml') + 60] += 1;
   const cases = [
     [Buffer.from(CLEAN, 'latin1'), /save it as CSV UTF-8/],
     [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /save it as CSV UTF-8/],

@@ -1,5 +1,5 @@
-import { betterSpelling } from './collect.js';
 import { monthOf } from './periods.js';
+import { betterSpelling } from './places.js';
 import { packKey } from './settle.js';
 
 export const figureKey = figure => `${monthOf(figure.date)} ${packKey(figure)}`;

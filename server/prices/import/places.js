@@ -1,6 +1,6 @@
 import { provinceByCode, PROVINCES } from '@feria/domain/places';
 import { readTable } from '../tables.js';
-import { keyOf, quote, refuse, remembering } from './cells.js';
+import { byNames, keyOf, quote, refuse, remembering } from './cells.js';
 
 // A place is `{ level, place, province }`: where in the trade, and where on the map, a series was measured.
 
@@ -11,9 +11,6 @@ export const NATIONWIDE = {
   place: 'Ecuador',
   province: null,
 };
-
-const byNames = (rows, namesOf) =>
-  new Map(rows.flatMap(row => namesOf(row).map(name => [keyOf(name), row])));
 
 const tableByNames = name =>
   byNames(readTable(`import/names/${name}`), row => [row.printed, row.name]);
@@ -41,6 +38,9 @@ const titleCase = remembering(cell =>
       letter.toUpperCase(),
     ),
 );
+
+/** A name that Feria does not know keeps its accents if any month's spelling has them, in whatever order they come. */
+export const betterSpelling = (a, b) => (a > b ? a : b);
 
 const readName = (cell, label) =>
   keyOf(cell) !== '' && String(cell).length <= MAX_NAME_LENGTH

@@ -1,10 +1,9 @@
 import { closest, distance } from 'fastest-levenshtein';
 import { CROPS } from '../catalogue.js';
 import { readTable, splitList } from '../tables.js';
-import { keyOf } from './cells.js';
+import { byNames, keyOf } from './cells.js';
 
-const byName = products =>
-  new Map(products.map(each => [keyOf(each.product), each]));
+const byName = products => byNames(products, each => [each.product]);
 
 const productsOf = publisher =>
   readTable(`import/names/${publisher}`).map(({ crops, ...product }) => ({
