@@ -8,7 +8,7 @@ import { idempotencyHeader } from '../platform/idempotency.js';
 import { contactOwner } from './contact.js';
 import { closeOrder, createOrder, deleteOrder, editOrder } from './posting.js';
 import { readOrderDetail } from './reading.js';
-import { orderBody, orderSchema, readTypedAmounts } from './schemas.js';
+import { orderBody, orderSchema } from './schemas.js';
 import { searchRoutes } from './search/routes.js';
 
 const onOrder = (access, summary, schema) => ({
@@ -35,7 +35,6 @@ export const orderRoutes = async (app, { context }) => {
     '/orders',
     {
       config: { access: 'user' },
-      preValidation: readTypedAmounts,
       schema: {
         summary: 'Post an order',
         headers: idempotencyHeader,
@@ -64,12 +63,9 @@ export const orderRoutes = async (app, { context }) => {
 
   app.patch(
     '/orders/:id',
-    {
-      ...onOrder('user', 'Edit my open order; null clears a field', {
-        body: orderBody,
-      }),
-      preValidation: readTypedAmounts,
-    },
+    onOrder('user', 'Edit my open order; null clears a field', {
+      body: orderBody,
+    }),
     answerAfter(editOrder),
   );
 

@@ -1,9 +1,7 @@
-import { parseAmount, QUANTITY } from '@feria/domain/amounts';
 import { KIND_FILTERS, KINDS } from '@feria/domain/orderKinds';
 import { ORDER_STATUSES } from '@feria/domain/orderStates';
 import { personSchema } from '../accounts/people.js';
 import { orderCompletionSchema } from '../deals/reading.js';
-import { invalid } from '../platform/errors.js';
 import {
   arrayOf,
   id,
@@ -42,16 +40,6 @@ export const orderBody = object({
   description: nullable(string),
   contactPhone: code,
 });
-
-/** An amount sent as text is read as the form reads it. The schema alone would take "2.000" for 2. */
-export const readTypedAmounts = async ({ body }) => {
-  for (const field of ['quantity', 'packKg', 'price', 'payRate']) {
-    if (!['string', 'boolean'].includes(typeof body[field])) continue;
-    const { value, error } = parseAmount(String(body[field]), QUANTITY);
-    if (error) throw invalid({ [field]: error });
-    body[field] = value;
-  }
-};
 
 export const orderSchema = object({
   ...cardSchema.properties,

@@ -10,11 +10,9 @@ const findNewest = (
   for (const segment of segments.filter(({ firstId }) => firstId < afterId)) {
     for (const slot of slotsIn(segment)) {
       const id = segment.firstId + slot;
-      if (
-        id < afterId &&
-        hits.push({ id, metres: ruler?.metres(segment.site[slot]) }) === count
-      )
-        return hits;
+      if (id >= afterId) continue;
+      hits.push({ id, metres: ruler?.metres(segment.site[slot]) });
+      if (hits.length === count) return hits;
     }
   }
   return hits;
@@ -41,11 +39,8 @@ const findNearest = (
       const metres = ruler.metres(site);
       if (metres < afterMetres || (metres === afterMetres && id >= afterId))
         continue;
-      hits.splice(hits.findLastIndex(hit => hit.metres <= metres) + 1, 0, {
-        id,
-        metres,
-        closeness,
-      });
+      const place = hits.findLastIndex(hit => hit.metres <= metres) + 1;
+      hits.splice(place, 0, { id, metres, closeness });
       if (hits.length > count) hits.pop();
       last = hits[count - 1];
     }
