@@ -28,14 +28,21 @@ module.exports = {
       env: { browser: true },
     },
     {
-      files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'app/*.*js'],
+      files: [
+        'server/**',
+        'drills/**',
+        'scripts/**',
+        'bench/**',
+        'e2e/**',
+        'app/*.*js',
+      ],
       env: { node: true },
     },
     { files: ['app/src/testing/**'], env: { jest: true, node: true } },
     { files: ['scripts/**', 'bench/**'], rules: { 'no-console': 'off' } },
     {
       // These suites run on node:test, where Jest's rules misread `test`.
-      files: ['server/**', 'domain/**', 'e2e/**'],
+      files: ['server/**', 'drills/**', 'domain/**', 'e2e/**'],
       rules: {
         'jest/no-disabled-tests': 'off',
         'jest/no-identical-title': 'off',

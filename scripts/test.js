@@ -28,10 +28,15 @@ const nodeTests = (folders, env) => {
   });
 };
 
-const onPostgres = async () => {
-  if (process.env.TEST_DATABASE_URL) return nodeTests(['server'], process.env);
+const NO_POSTGRES =
+  !POSTGRES_BIN &&
+  !process.env.TEST_DATABASE_URL &&
+  'PostgreSQL is not installed';
+
+const onPostgres = async folders => {
+  if (process.env.TEST_DATABASE_URL) return nodeTests(folders, process.env);
   const postgres = await startPostgres(['fsync=off']);
-  return nodeTests(['server'], { TEST_DATABASE_URL: postgres.url }).finally(
+  return nodeTests(folders, { TEST_DATABASE_URL: postgres.url }).finally(
     postgres.remove,
   );
 };
@@ -43,11 +48,17 @@ const SUITES = {
   },
   postgres: {
     title: 'the server on PostgreSQL',
-    missing:
-      !POSTGRES_BIN &&
-      !process.env.TEST_DATABASE_URL &&
-      'PostgreSQL is not installed',
-    run: onPostgres,
+    missing: NO_POSTGRES,
+    run: () => onPostgres(['server']),
+  },
+  drills: {
+    title: 'crashes, outages and every route, on SQLite',
+    run: () => nodeTests(['drills']),
+  },
+  'drills-postgres': {
+    title: 'crashes, outages and every route, on PostgreSQL',
+    missing: NO_POSTGRES,
+    run: () => onPostgres(['drills']),
   },
   app: {
     title: 'the app in Jest, as iOS and as Android',

@@ -13,6 +13,15 @@ const KEPT_BY_THE_PHONE = 'private, max-age=31536000, immutable';
 
 const fileName = { ...string, pattern: '^[0-9a-f]{20}(-s)?\\.jpg$' };
 
+// The form is streamed, so its schema is for the API's document alone.
+const withFormInDocument = ({ schema, url }) => ({
+  url,
+  schema: {
+    ...schema,
+    body: object({ file: { ...string, format: 'binary' } }, ['file']),
+  },
+});
+
 export const mediaRoutes = async (app, { context }) => {
   const { db, config } = context;
   await mkdir(config.mediaDir, { recursive: true });
@@ -27,7 +36,7 @@ export const mediaRoutes = async (app, { context }) => {
   app.post(
     '/media',
     {
-      config: { access: 'user' },
+      config: { access: 'user', swaggerTransform: withFormInDocument },
       schema: {
         summary: 'Upload one JPEG or PNG photo, as the form field `file`',
         consumes: ['multipart/form-data'],

@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS } from '@feria/domain/notifications';
 import { WebSocketServer } from 'ws';
+import { refuseConnection } from '../platform/http/errorReplies.js';
 import { CLOSE_UNAUTHORIZED, createAudience } from './audience.js';
 
 const GREETING_DEADLINE_MS = 10_000;
@@ -76,8 +77,11 @@ export const serveEvents = async (
     });
   };
 
+  sockets.on('wsClientError', refuseConnection);
   server.on('upgrade', (request, connection, head) =>
-    sockets.handleUpgrade(request, connection, head, accept),
+    sockets.shouldHandle(request)
+      ? sockets.handleUpgrade(request, connection, head, accept)
+      : refuseConnection(new Error('No socket at this path'), connection),
   );
   const heartbeat = startHeartbeat(sockets.clients, heartbeatMs);
 

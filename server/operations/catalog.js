@@ -7,7 +7,6 @@ const ENGINES = {
       SELECT t.name, k."table" AS parent FROM sqlite_schema t LEFT JOIN pragma_foreign_key_list(t.name) k
       WHERE t.type = 'table' AND t.name NOT GLOB 'sqlite_*'`,
     lastIds: sql`SELECT name, seq AS last FROM sqlite_sequence`,
-    empty: tables => tables.map(table => `DELETE FROM "${table}";`).join(''),
     setLastId: (table, last) => [
       sql`DELETE FROM sqlite_sequence WHERE name = ${table}`,
       sql`INSERT INTO sqlite_sequence (name, seq) VALUES (${table}, CAST(${last} AS INTEGER))`,
@@ -21,7 +20,6 @@ const ENGINES = {
     lastIds: sql`
       SELECT table_name AS name, pg_sequence_last_value(pg_get_serial_sequence(table_name, column_name)) AS last
       FROM information_schema.columns WHERE table_schema = current_schema() AND is_identity = 'YES'`,
-    empty: tables => `TRUNCATE "${tables.join('", "')}"`,
     // Unlike setval, this is undone with its transaction.
     setLastId: (table, last) => [
       raw(`ALTER TABLE "${table}" ALTER id RESTART WITH ${last + 1}`),
@@ -56,8 +54,10 @@ export const holdsData = async db => {
   return false;
 };
 
-export const emptyTables = (engine, tx, tables) =>
-  tx.exec(ENGINES[engine].empty(tables.toReversed()));
+export const emptyTables = async (tx, tables) => {
+  for (const table of tables.toReversed())
+    await tx.run(sql`DELETE FROM ${quoted(table)}`);
+};
 
 /** The last id that each table gave out, which is past its highest row when the newest were deleted. */
 export const readLastIds = (engine, reader) =>

@@ -29,12 +29,12 @@ const copyTable = async (reader, tx, table) => {
 export const copyDatabase = (from, to) =>
   from.snapshot(reader =>
     to.transaction(async tx => {
-      // The source's database may hold tables that are not Feria's, and so may the target's.
+      // A PostgreSQL database may also hold tables that are not Feria's.
       const known = await listTables(from.engine, reader);
       const tables = (await listTables(to.engine, tx)).filter(table =>
         known.includes(table),
       );
-      await emptyTables(to.engine, tx, tables);
+      await emptyTables(tx, tables);
       const counts = {};
       for (const table of tables)
         counts[table] = await copyTable(reader, tx, table);

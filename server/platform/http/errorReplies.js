@@ -67,6 +67,8 @@ export const replyWithError = (error, request, reply) => {
 
 /** The same answer, written straight to a connection whose bytes never became a request. */
 export const refuseConnection = (error, socket) => {
+  // A client that hangs up first must not end the process.
+  socket.on('error', () => {});
   if (!socket.writable) return socket.destroy();
   const status = STATUS_BY_PARSER_CODE[error.code] ?? 400;
   const body = JSON.stringify(toBody(fromStatus(status), 'es'));

@@ -3,6 +3,8 @@ import { invalid } from '../errors.js';
 
 // PostgreSQL cannot store NUL, and neither engine can store half of a surrogate pair.
 const isStorable = value => {
+  // A query's "1e999" is converted to Infinity, which then skips the schema's minimum and maximum.
+  if (typeof value === 'number') return Number.isFinite(value);
   if (typeof value === 'string')
     return value.isWellFormed() && !value.includes('\0');
   return (
