@@ -18,6 +18,14 @@ const readText = text => {
   return { words, squashed, sound: bySound(squashed) };
 };
 
+const readQuery = text => {
+  const query = readText(text);
+  const sounds = query.words
+    .map(word => bySound(word).replace(/s$/, ''))
+    .filter(sound => sound.length >= MIN_FRAGMENT);
+  return { ...query, sounds };
+};
+
 const isWordOrPlural = (typed, word) =>
   typed === word || typed === `${word}s` || typed === `${word}es`;
 
@@ -42,9 +50,10 @@ const MATCHES = [
     name.squashed.includes(query.squashed),
 ];
 
+// The last resort: each longer word, as it sounds and without its plural, anywhere in the name.
 const SOUNDS_ALIKE = [
-  (query, name) =>
-    query.sound.length >= MIN_FRAGMENT && name.sound.includes(query.sound),
+  ({ sounds }, name) =>
+    sounds.length > 0 && sounds.every(sound => name.sound.includes(sound)),
 ];
 
 /** Lower is closer. Of two equal matches, the one on the name that the reader sees wins. */
@@ -84,7 +93,7 @@ export const createCropSearch = (crops, language) => {
       .map(({ crop }) => crop);
 
   return text => {
-    const query = readText(text);
+    const query = readQuery(text);
     if (query.squashed === '') return crops;
     const found = find(query, MATCHES);
     return found.length > 0 ? found : find(query, SOUNDS_ALIKE);

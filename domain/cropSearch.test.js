@@ -36,6 +36,8 @@ const FOUND = {
   'cascara arroz': ['Arroz en cáscara'],
   sebolla: ['Cebolla perla'],
   arros: ['Arroz en cáscara'],
+  'papa chola': ['Papa superchola'],
+  'arroz de cascara': ['Arroz en cáscara'],
   tractor: [],
 };
 

@@ -4,6 +4,7 @@ import { validateWatch } from '@feria/domain/priceWatches';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Column from '../../components/Column';
 import ChipsField from '../../components/form/ChipsField';
 import Form from '../../components/form/Form';
@@ -76,7 +77,12 @@ const WatchSheet = ({ cropId, series, allSeries, watch, onClose }) => {
         onClose={onClose}
         footer={footer}
       >
-        <Text>{t('prices.watch.explanation', { where })}</Text>
+        <Card inset gap={0}>
+          <Text variant="caption" color="soft">
+            {t('prices.watch.explanation')}
+          </Text>
+          <Text variant="strong">{where}</Text>
+        </Card>
         <ChipsField
           label={t('prices.watch.alert')}
           options={[

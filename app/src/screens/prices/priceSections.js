@@ -1,6 +1,6 @@
 import { isEcuadorian, isLocal } from '@feria/domain/priceSeries';
 
-// The crops that most of Ecuador's farmland grows. Without them the list would open on whatever begins with an A.
+// Ecuador's leading crops. Without them the list would open on whatever begins with an A.
 const MAIN_CROPS = [
   'arroz-cascara-largo',
   'banano-cavendish-spot',

@@ -104,7 +104,7 @@ export default {
     edit: 'You watch this crop',
     follow: 'Watch',
     stop: 'Stop watching',
-    explanation: 'Your Dashboard will show this price: {{where}}.',
+    explanation: 'Your Dashboard will show the price for',
     alert: 'Alert me if it rises or falls by at least',
     noAlert: 'No alert',
     percent: '{{percent}}%',

@@ -105,7 +105,7 @@ export default {
     edit: 'Sigues este cultivo',
     follow: 'Seguir',
     stop: 'Dejar de seguir',
-    explanation: 'Tu Panel mostrará este precio: {{where}}.',
+    explanation: 'Tu Panel mostrará el precio de',
     alert: 'Avísame si sube o baja al menos',
     noAlert: 'Sin aviso',
     percent: '{{percent}} %',
