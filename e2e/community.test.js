@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { fillWithDemo } from '../server/demo/fill.js';
-import { postOrder } from '../server/orders/testOrders.js';
+import { postOrder } from '../server/testing/orders.js';
 import { picture } from '../server/testing/photos.js';
 import { inspect } from './support/inspect.js';
 import { choose, fill, press, see, story } from './support/story.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { hideOrder } from '../orders/lifecycle.js';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import { startTestServer } from '../testing/testServer.js';
 import { hideComment, hidePost, unhideComment } from './lifecycle.js';
 import {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, MINUTE } from '@feria/domain/time';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import { startTestServer } from '../testing/testServer.js';
 import { hidePost } from './lifecycle.js';
 import { leave, publish, readPages } from './testCommunity.js';

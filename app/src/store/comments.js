@@ -2,17 +2,21 @@ import { api, createRequest, KEPT_OFFLINE, pagedList } from './api';
 import { addToCommentCount } from './posts';
 
 /** Shows a comment that was just added or deleted in its loaded list and in the counts. */
-const showChange = (dispatch, comment, change) => {
+const showChange = (dispatch, comment, { isAdded }) => {
+  const change = isAdded ? 1 : -1;
   const target = { targetType: comment.targetType, targetId: comment.targetId };
-  dispatch(addToCommentCount(target, change));
-  dispatch(
+  const isOther = ({ id }) => id !== comment.id;
+  const { patches } = dispatch(
     api.util.updateQueryData('comments', target, ({ pages }) => {
-      for (const page of pages)
-        page.items = page.items.filter(({ id }) => id !== comment.id);
-      if (change > 0) pages[0].items.unshift(comment);
+      // A refresh may have brought the change already.
+      const isListed = pages.some(page => !page.items.every(isOther));
+      if (isListed === isAdded) return;
+      for (const page of pages) page.items = page.items.filter(isOther);
+      if (isAdded) pages[0].items.unshift(comment);
       pages[0].total += change;
     }),
   );
+  if (patches.length > 0) dispatch(addToCommentCount(target, change));
 };
 
 export const {
@@ -32,7 +36,7 @@ export const {
       query: createRequest('/comments'),
       onQueryStarted: (_comment, { dispatch, queryFulfilled }) =>
         queryFulfilled.then(
-          ({ data }) => showChange(dispatch, data, 1),
+          ({ data }) => showChange(dispatch, data, { isAdded: true }),
           () => {},
         ),
     }),
@@ -40,7 +44,7 @@ export const {
       query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),
       onQueryStarted: (comment, { dispatch, queryFulfilled }) =>
         queryFulfilled.then(
-          () => showChange(dispatch, comment, -1),
+          () => showChange(dispatch, comment, { isAdded: false }),
           () => {},
         ),
     }),
