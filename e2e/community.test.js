@@ -116,3 +116,31 @@ story(
     await inspect(page, 'post-offline');
   },
 );
+
+story(
+  "news reaches its crop's screen and a follower's Dashboard, and orders take comments",
+  async ({ server, open }) => {
+    const [rosa, luis] = await Promise.all(
+      ['finca_rosa', 'acopio_luis'].map(server.signUp),
+    );
+    await (await server.signUpPress('radio_campo')).post('/posts', NEWS);
+    await luis.put('/users/radio_campo/follow');
+    const order = await postOrder(rosa);
+    const page = await open('panel', {
+      user: luis,
+      viewport: { width: 390, height: 1600 },
+    });
+    await see(page, NEWS.text);
+    await inspect(page, 'followed-news');
+
+    await page.goto(`precios/${NEWS.cropId}`);
+    await page.getByText(NEWS.text).scrollIntoViewIfNeeded();
+    await inspect(page, 'crop-posts');
+
+    await page.goto(`anuncio/${order.id}`);
+    await fill(page, 'Tu comentario', '¿Con qué humedad está?');
+    await press(page, 'Enviar comentario');
+    await see(page, 'Comentarios · 1');
+    await inspect(page, 'order-comments');
+  },
+);

@@ -5,8 +5,9 @@ import { postSeenBy, selectPosts } from './postQueries.js';
 const VISIBLE = sql`p.status = 'visible'`;
 const MARKED_AS_NEWS = sql`p.is_news = 1 AND ${VISIBLE}`;
 
-const BY_SORT = {
-  news: sql`${MARKED_AS_NEWS} AND u.is_press = 1`,
+const ONLY = {
+  // Given `is_press = 1`, PostgreSQL would start from the press accounts and sort all their news.
+  news: sql`${MARKED_AS_NEWS} AND u.is_press >= p.is_news`,
   other: sql`(p.is_news = 0 OR u.is_press = 0)`,
 };
 
@@ -21,7 +22,7 @@ export const listPosts = (
       authorId ? postSeenBy(viewer) : VISIBLE,
       authorId && sql`p.author_id = ${authorId}`,
       cropId && sql`p.crop_id = ${cropId}`,
-      BY_SORT[only],
+      ONLY[only],
     ])}
     ORDER BY p.id DESC LIMIT ${count}`);
 
