@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import sharp from 'sharp';
@@ -45,11 +46,15 @@ const routesShowing = (pattern, roles) => [
 ];
 const OTHERS = ROLES.filter(role => role !== 'owner');
 
-test('the table and the OpenAPI document list the same routes', () =>
-  assert.deepEqual(
-    routes.map(route => route.name).sort(),
-    Object.keys(stage.table).sort(),
-  ));
+test('the table, the OpenAPI document and docs/api.md list the same routes', async () => {
+  const names = routes.map(route => route.name).sort();
+  const page = await readFile(
+    new URL('../../docs/api.md', import.meta.url),
+    'utf8',
+  );
+  assert.deepEqual(Object.keys(stage.table).sort(), names);
+  assert.deepEqual(page.match(/(?<=^\| `)[A-Z]+ [^`]+/gm).sort(), names);
+});
 
 test('each route answers a guest, a user, a partner, the owner and a moderator as the table says', () =>
   assert.deepEqual(
