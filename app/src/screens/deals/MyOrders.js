@@ -26,6 +26,7 @@ const FirstOrderInvitation = () => {
     <Card>
       <Text color="soft">{t('deals.dashboard.noOrders')}</Text>
       <Button
+        kind="secondary"
         icon="add"
         label={t('deals.dashboard.postOrder')}
         disabled={!isOnline}

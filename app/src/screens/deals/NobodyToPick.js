@@ -9,14 +9,13 @@ const NobodyToPick = ({ orderId, haveDeclined }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [closeOrder, isClosing] = useAction(useCloseOrderMutation);
-  const label = t('market.owner.close');
 
   const close = async () => {
     const isSure = await showDialog({
       icon: 'lock-closed-outline',
       title: t('market.owner.closeTitle'),
-      text: t('market.owner.closeText'),
-      confirmLabel: label,
+      text: t('deals.picker.closeText'),
+      confirmLabel: t('deals.picker.closeYes'),
     });
     if (isSure && (await closeOrder(orderId)) && navigation.isFocused())
       navigation.goBack();
@@ -29,7 +28,11 @@ const NobodyToPick = ({ orderId, haveDeclined }) => {
       text={t(
         haveDeclined ? 'deals.picker.allDeclined' : 'deals.picker.nobodyYet',
       )}
-      action={{ label, busy: isClosing, onPress: close }}
+      action={{
+        label: t('market.owner.close'),
+        busy: isClosing,
+        onPress: close,
+      }}
     />
   );
 };

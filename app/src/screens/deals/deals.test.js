@@ -86,8 +86,7 @@ test('with nobody to pick, the owner is told why and can close the order', async
   await openApp({ link: `anuncio/${order.id}/completar`, user: sara });
   await see(/Nadie ha comentado este anuncio/);
   await press('Cerrar anuncio');
-  await see('¿Cerrar el anuncio?');
-  await press('Cerrar anuncio');
+  await press('Sí, cerrar');
   await waitFor(async () => expect(await statusOf(sara, order)).toBe('closed'));
 });
 
