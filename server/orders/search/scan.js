@@ -71,7 +71,7 @@ export const createScan = (sites, query) => {
     const areas = ruler.areasBetween(ring.areas, inner, outer);
     const numbers = areas.map(centre => centre.area);
     ring = { outer, areas, clauses };
-    if (areas.length <= MOST_AREAS) ring.clauses = [...clauses, numbers];
+    if (areas.length <= MOST_AREAS) ring.clauses = [numbers, ...clauses];
     else ring.isWanted = marksOf(numbers, sites.areas.length);
   };
 

@@ -1,3 +1,4 @@
+import { cantonByCode } from '@feria/domain/places';
 import {
   dropSlot,
   newBits,
@@ -13,7 +14,7 @@ export const createSegment = firstId => ({
   sets: new Map(),
   expiresAt: new Float64Array(SLOTS),
   kg: new Float64Array(SLOTS),
-  canton: new Uint16Array(SLOTS),
+  canton: Array(SLOTS).fill(null),
   area: new Uint16Array(SLOTS),
   site: Array(SLOTS).fill(null),
   // No listed order expires before this.
@@ -43,7 +44,8 @@ export const addListing = (segment, listing, site) => {
   withSlot(segment.listed, slot);
   segment.expiresAt[slot] = listing.expiresAt;
   segment.kg[slot] = listing.kg;
-  segment.canton[slot] = listing.canton;
+  // The list's own string, so that 200,000 orders do not hold 200,000 copies.
+  segment.canton[slot] = cantonByCode(listing.canton).code;
   segment.area[slot] = site.area;
   segment.site[slot] = site;
   segment.firstExpiry = Math.min(segment.firstExpiry, listing.expiresAt);

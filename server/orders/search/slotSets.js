@@ -14,7 +14,7 @@ const setBit = (bits, slot) => {
 
 const setBits = (bits, set) => {
   if (Array.isArray(set)) for (const slot of set) setBit(bits, slot);
-  else for (let i = 0; i < WORDS; i++) bits[i] |= set[i];
+  else for (let i = 0; i < bits.length; i++) bits[i] |= set[i];
   return bits;
 };
 
@@ -39,7 +39,7 @@ const NOTHING = found.subarray(0, 0);
 
 const keepCommon = (bits, other) => {
   let any = 0;
-  for (let i = 0; i < WORDS; i++) any |= bits[i] &= other[i];
+  for (let i = 0; i < bits.length; i++) any |= bits[i] &= other[i];
   return any !== 0;
 };
 
@@ -53,12 +53,13 @@ const unionOf = sets => {
  * good until the next call.
  */
 export const slotsMatching = ({ listed, sets }, clauses) => {
+  const choices = clauses.map(terms =>
+    terms.map(term => sets.get(term)).filter(Boolean),
+  );
+  if (choices.some(choice => choice.length === 0)) return NOTHING;
   remaining.set(listed);
-  for (const terms of clauses) {
-    const present = terms.map(term => sets.get(term)).filter(Boolean);
-    if (present.length === 0 || !keepCommon(remaining, unionOf(present)))
-      return NOTHING;
-  }
+  if (!choices.every(choice => keepCommon(remaining, unionOf(choice))))
+    return NOTHING;
   let count = 0;
   for (let i = WORDS - 1; i >= 0; i--) {
     for (let word = remaining[i]; word !== 0;) {
