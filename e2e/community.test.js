@@ -125,7 +125,7 @@ story(
     );
     await (await server.signUpPress('radio_campo')).post('/posts', NEWS);
     await luis.put('/users/radio_campo/follow');
-    const order = await postOrder(rosa);
+    await postOrder(rosa);
     const page = await open('panel', {
       user: luis,
       viewport: { width: 390, height: 1600 },
@@ -137,10 +137,13 @@ story(
     await page.getByText(NEWS.text).scrollIntoViewIfNeeded();
     await inspect(page, 'crop-posts');
 
-    await page.goto(`anuncio/${order.id}`);
+    await press(page, /Cacao seco de finca/);
     await fill(page, 'Tu comentario', '¿Con qué humedad está?');
     await press(page, 'Enviar comentario');
     await see(page, 'Comentarios · 1');
     await inspect(page, 'order-comments');
+
+    await press(page, 'Volver');
+    await page.getByLabel('1 comentario').waitFor();
   },
 );

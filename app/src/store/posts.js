@@ -43,9 +43,12 @@ export const {
   usePostsOfInfiniteQuery,
 } = postsApi;
 
+// Only the feed names its items' type; elsewhere an order is known by its kind.
+const typeOf = item => (item?.kind ? 'order' : item?.type);
+
 const findItem = (data, { targetType, targetId }) =>
   (data?.pages?.flatMap(page => page.items) ?? [data]).find(
-    item => item?.type === targetType && item.id === targetId,
+    item => typeOf(item) === targetType && item.id === targetId,
   );
 
 /** A post's query. Until it answers, the copy in a loaded list stands in, so a post opens at once and offline. */
@@ -67,7 +70,7 @@ export const usePost = postId => {
 /** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
 export const addToCommentCount = (target, change) => (dispatch, getState) =>
   api.util
-    .selectInvalidatedBy(getState(), ['Post'])
+    .selectInvalidatedBy(getState(), ['Post', 'Order'])
     .forEach(({ endpointName, originalArgs }) =>
       dispatch(
         api.util.updateQueryData(endpointName, originalArgs, data => {
