@@ -1,6 +1,6 @@
 import { createScan } from './scan.js';
 
-const PINS = 100;
+const PINS = 50;
 // Counting takes as long as there are orders, so a segment keeps its counts for wide filters until it next changes.
 const WORTH_KEEPING = 40;
 const MOST_KEPT = 100;

@@ -170,7 +170,7 @@ test('every search, page by page and on the map, agrees with checking each order
       pins,
       newest
         .filter(order => order.geo)
-        .slice(0, 100)
+        .slice(0, 50)
         .map(({ id, geo }) => ({ id, ...geo })),
     );
     for (const { canton: code, count, newestId } of cantons) {

@@ -48,15 +48,7 @@ const unionOf = sets => {
   return sets.reduce(setBits, union.fill(0));
 };
 
-/**
- * The slots of `listed` that have a term of every clause, highest first. `sets` maps a term to its set. The result is
- * good until the next call.
- */
-export const slotsMatching = ({ listed, sets }, clauses) => {
-  const choices = clauses.map(terms =>
-    terms.map(term => sets.get(term)).filter(Boolean),
-  );
-  if (choices.some(choice => choice.length === 0)) return NOTHING;
+const intersectBits = (listed, choices) => {
   remaining.set(listed);
   if (!choices.every(choice => keepCommon(remaining, unionOf(choice))))
     return NOTHING;
@@ -69,4 +61,36 @@ export const slotsMatching = ({ listed, sets }, clauses) => {
     }
   }
   return found.subarray(0, count);
+};
+
+// A rare term has few slots, and looking each of them up costs less than a pass over every word.
+const lookUpEach = (slots, choices) => {
+  let kept = slots;
+  for (const choice of choices) {
+    const bits = unionOf(choice);
+    kept = kept.filter(slot => bits[slot >>> 5] & (1 << slot));
+    if (kept.length === 0) return NOTHING;
+  }
+  found.set(kept);
+  return found.subarray(0, kept.length).sort().reverse();
+};
+
+/**
+ * The slots of `listed` that have a term of every clause, highest first. `sets` maps a term to its set. The result is
+ * good until the next call.
+ */
+export const slotsMatching = ({ listed, sets }, clauses) => {
+  const choices = clauses.map(terms =>
+    terms.map(term => sets.get(term)).filter(Boolean),
+  );
+  if (choices.some(choice => choice.length === 0)) return NOTHING;
+  const rare = choices.find(
+    choice => choice.length === 1 && Array.isArray(choice[0]),
+  );
+  return rare
+    ? lookUpEach(rare[0], [
+        ...choices.filter(choice => choice !== rare),
+        [listed],
+      ])
+    : intersectBits(listed, choices);
 };
