@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { accountRoutes } from './accounts/routes.js';
 import { authenticate } from './accounts/sessions.js';
@@ -10,6 +9,7 @@ import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { notFound } from './platform/errors.js';
 import { guardRoutes } from './platform/http/access.js';
+import { compressAnswers } from './platform/http/compression.js';
 import { drainOnClose } from './platform/http/draining.js';
 import {
   refuseConnection,
@@ -57,12 +57,8 @@ export const buildApp = async context => {
   drainOnClose(app);
   guardRoutes(app, token => authenticate(context, token));
   checkRequestInput(app);
+  compressAnswers(app);
 
-  await app.register(compress, {
-    encodings: ['br', 'gzip'],
-    threshold: 512,
-    globalDecompression: false,
-  });
   await describeApi(app);
   await app.register(webApp);
   for (const [area, routes] of Object.entries(AREAS))

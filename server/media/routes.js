@@ -54,7 +54,6 @@ export const mediaRoutes = async (app, { context }) => {
     '/media/:file',
     {
       config: { access: 'guest' },
-      compress: false,
       schema: {
         summary: 'A photo or its thumbnail',
         params: object({ file: fileName }, ['file']),

@@ -16,7 +16,6 @@ import { listWatches, unwatchCrop, watchCrop } from './watches.js';
 export const priceRoutes = async (app, { context }) => {
   app.get('/crops', {
     config: { access: 'guest' },
-    compress: false,
     schema: {
       summary: 'Every crop, with the price that applies in a province',
       querystring: cropListQuery,

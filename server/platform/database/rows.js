@@ -1,27 +1,30 @@
 // Both engines give the same rows: camelCase keys, ids as strings, `is_…` columns as booleans.
+import { compileFunction } from 'node:vm';
 
 const toKey = column => column.replace(/_([a-z])/g, (_, c) => c.toUpperCase());
 
-const converterFor = column => {
-  if (column === 'id' || column.endsWith('_id')) return String;
-  return column.startsWith('is_') ? Boolean : null;
+const toId = value => (value === null ? null : String(value));
+const toBoolean = value => (value === null ? null : Boolean(value));
+
+const valueAt = (column, index) => {
+  const value = `values[${index}]`;
+  if (column === 'id' || column.endsWith('_id')) return `toId(${value})`;
+  return column.startsWith('is_') ? `toBoolean(${value})` : value;
 };
 
-/** Returns the function that turns one array of column values into a row. */
+/**
+ * Returns the function that turns one array of column values into a row. It is compiled once for each statement, as
+ * Fastify compiles a schema, since an object literal is several times faster than adding keys in a loop.
+ */
 export const rowReader = columns => {
-  const keys = columns.map(toKey);
-  const converters = columns.map(converterFor);
-  // Copying a template gives every row one shape, which is several times faster than adding keys.
-  const template = Object.fromEntries(keys.map(key => [key, null]));
-  return values => {
-    const row = { ...template };
-    for (let i = 0; i < keys.length; i++) {
-      const value = values[i];
-      if (value !== null)
-        row[keys[i]] = converters[i] ? converters[i](value) : value;
-    }
-    return row;
-  };
+  const fields = columns.map(
+    (column, index) =>
+      `${JSON.stringify(toKey(column))}: ${valueAt(column, index)}`,
+  );
+  return compileFunction(`return values => ({ ${fields} });`, [
+    'toId',
+    'toBoolean',
+  ])(toId, toBoolean);
 };
 
 export const bindable = values =>

@@ -80,7 +80,6 @@ export const open = ({ databaseFile: file }, { log }) => {
   const writer = connect(file);
   const reader = connect(file);
   reader.pragma('query_only = ON');
-  reader.pragma('cache_size = -48000');
 
   const { all, get } = queriesOn(reader);
   const writes = queriesOn(writer);

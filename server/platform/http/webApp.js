@@ -6,7 +6,6 @@ const BUILD = fileURLToPath(new URL('../../../app/dist/', import.meta.url));
 const PUBLIC = {
   config: { access: 'guest' },
   schema: { hide: true },
-  compress: false,
 };
 
 /** Serves the app's web build under /app/. Any path that names no file is a link to a screen. */
