@@ -3,22 +3,33 @@ import { fromCents, toCents } from '@feria/domain/amounts';
 import { ORDER_LIFE_MS } from '@feria/domain/orderStates';
 import { pinOf } from './cards.js';
 
-export const toColumns = ({ price, payRate, geo, photos, ...rest }) => ({
-  ...rest,
-  priceCents: toCents(price),
-  payRateCents: toCents(payRate),
-  lat: geo?.lat ?? null,
-  lng: geo?.lng ?? null,
-  photos: JSON.stringify(photos),
+export const toColumns = order => ({
+  kind: order.kind,
+  title: order.title,
+  cropId: order.cropId,
+  quantity: order.quantity,
+  unit: order.unit,
+  packKg: order.packKg,
+  priceCents: toCents(order.price),
+  priceUnit: order.priceUnit,
+  payRateCents: toCents(order.payRate),
+  startDate: order.startDate,
+  province: order.province,
+  canton: order.canton,
+  lat: order.geo?.lat ?? null,
+  lng: order.geo?.lng ?? null,
+  photos: JSON.stringify(order.photos),
+  description: order.description,
+  contactPhone: order.contactPhone,
 });
 
-export const toNewRow = (order, { ownerId, now }) => ({
-  ...toColumns(order),
-  ownerId,
-  status: 'open',
-  createdAt: now,
-  expiresAt: now + ORDER_LIFE_MS,
-});
+export const toNewRow = (order, { ownerId, now }) =>
+  Object.assign(toColumns(order), {
+    ownerId,
+    status: 'open',
+    createdAt: now,
+    expiresAt: now + ORDER_LIFE_MS,
+  });
 
 export const fromColumns = row => ({
   ...row,

@@ -115,14 +115,16 @@ const fillMarket = async ({ db, clock, rosa }) => {
     description: '',
     contactPhone: '',
   };
-  const rowAt = index =>
-    toNewRow(
+  const rowAt = index => ({
+    id: orders[index].id,
+    ...toNewRow(
       { ...orders[index], ...rest },
       {
         ownerId: rosa.id,
         now: clock.now() - (index < COUNT / 10 ? 60 * DAY : 0),
       },
-    );
+    ),
+  });
   await db.transaction(tx =>
     insertMany(tx, 'orders', {
       count: COUNT,

@@ -10,9 +10,13 @@ const FILLERS = new Set(
 export const wordsOf = text =>
   (fold(text).match(/[a-z]+|\d+/g) ?? []).filter(word => !FILLERS.has(word));
 
+const SHORTEST_STEM = 3;
+const BEFORE_PLURAL = { z: 'c', y: 'i' };
+
 /** What a singular and its plural share: limón and limones, maíz and maíces, tomate and tomates. */
-export const stem = word =>
-  word
-    .replace(/^(.{3,}?)[es]+$/, '$1')
-    .replace(/z$/, 'c')
-    .replace(/y$/, 'i');
+export const stem = word => {
+  let end = word.length;
+  while (end > SHORTEST_STEM && 'es'.includes(word[end - 1])) end -= 1;
+  const last = word[end - 1];
+  return word.slice(0, end - 1) + (BEFORE_PLURAL[last] ?? last);
+};
