@@ -1,10 +1,10 @@
 /* eslint-disable no-bitwise */
 // A set of a segment's slots: an array while it is small, as for most words, and then one bit a slot.
 
-export const SLOTS = 16_384;
+export const SLOTS = 32_768;
 
 const WORDS = SLOTS / 32;
-const LONGEST_ARRAY = 128;
+const LONGEST_ARRAY = 256;
 
 export const newBits = () => new Int32Array(WORDS);
 
