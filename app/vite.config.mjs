@@ -54,6 +54,7 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1600,
     rolldownOptions: {
+      checks: { pluginTimings: false },
       onLog: (level, log, next) =>
         log.code !== 'MODULE_LEVEL_DIRECTIVE' && next(level, log),
     },

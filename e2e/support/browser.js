@@ -14,28 +14,36 @@ export const CHROMIUM =
 export const launchBrowser = () =>
   chromium.launch({ executablePath: CHROMIUM, args: ['--disable-quic'] });
 
-/** A new phone with nothing stored, or signed in as `user`. Other options are Playwright's for a context. */
+// redux-persist writes each key of a slice as JSON of its own.
+const persisted = slice =>
+  JSON.stringify(
+    Object.fromEntries(
+      Object.entries(slice).map(([key, value]) => [key, JSON.stringify(value)]),
+    ),
+  );
+
+/** A new phone, optionally signed in as `user`, with `settings` and larger text. Other options are Playwright's. */
 export const newPhone = async (
   browser,
   address,
-  { user, width = 390, ...options } = {},
+  { user, settings, fontScale, width = 390, ...options } = {},
 ) => {
-  const localStorage = user && [
-    { name: 'feria.token', value: user.token },
-    {
-      name: 'persist:session',
-      value: JSON.stringify({
-        user: JSON.stringify((await user.get('/me')).body),
-      }),
-    },
-  ];
+  const stored = {
+    'feria.token': user?.token,
+    'persist:session':
+      user && persisted({ user: (await user.get('/me')).body }),
+    'persist:settings': settings && persisted(settings),
+  };
+  const localStorage = Object.entries(stored).flatMap(([name, value]) =>
+    value ? [{ name, value }] : [],
+  );
   const context = await browser.newContext({
     baseURL: `${address}/app/`,
     viewport: { width, height: 844 },
     hasTouch: true,
     locale: 'es-EC',
     timezoneId: 'America/Guayaquil',
-    storageState: user && { origins: [{ origin: address, localStorage }] },
+    storageState: { origins: [{ origin: address, localStorage }] },
     ...options,
   });
   context.setDefaultTimeout(20_000);
@@ -44,5 +52,12 @@ export const newPhone = async (
     url => url.origin !== address,
     route => route.fulfill({ body: '' }),
   );
-  return context.newPage();
+  const page = await context.newPage();
+  if (fontScale) {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Page.setFontSizes', {
+      fontSizes: { standard: 16 * fontScale },
+    });
+  }
+  return page;
 };

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
-import sharp from 'sharp';
+import { layoutProblems } from './layout.js';
+import { sideBySide } from './pictures.js';
 
 const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
-const GUTTER = 12;
 
 const seriousProblems = async () => {
   const { violations } = await window.axe.run({ resultTypes: ['violations'] });
@@ -29,22 +29,8 @@ const settle = async () => {
   await Promise.allSettled(ending.map(animation => animation.finished));
 };
 
-const saveSideBySide = async (name, pictures, { width, height }) => {
-  await mkdir(SHOTS, { recursive: true });
-  const size = { width: pictures.length * (width + GUTTER) - GUTTER, height };
-  await sharp({ create: { ...size, channels: 3, background: 'gray' } })
-    .composite(
-      pictures.map((input, index) => ({
-        input,
-        left: index * (width + GUTTER),
-        top: 0,
-      })),
-    )
-    .toFile(`${SHOTS}${name}.png`);
-};
-
 /**
- * Checks the screen as it stands with axe-core, in dark and in light. With SHOTS=1 it also saves both pictures side by
+ * Checks the screen's layout as it stands, and runs axe-core in dark and in light. With SHOTS=1 it also saves both pictures side by
  * side as e2e/shots/NAME.png.
  */
 export const inspect = async (page, name) => {
@@ -63,7 +49,16 @@ export const inspect = async (page, name) => {
       ),
     );
   }
-  if (process.env.SHOTS)
-    await saveSideBySide(name, pictures, page.viewportSize());
-  assert.equal(problems.length, 0, problems.join('\n'));
+  if (process.env.SHOTS) {
+    await mkdir(SHOTS, { recursive: true });
+    await sideBySide(pictures, page.viewportSize()).toFile(
+      `${SHOTS}${name}.png`,
+    );
+  }
+  problems.push(
+    ...(await page.evaluate(layoutProblems)).map(
+      problem => `${name}: ${problem}`,
+    ),
+  );
+  assert.ok(problems.length === 0, problems.join('\n'));
 };

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Column from './Column';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import Ornament from './Ornament';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -19,7 +20,9 @@ const ListRow = ({
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={styles.row} {...props}>
-      {left ?? (icon && <IconTile icon={icon} tone={tone} size={40} />)}
+      <Ornament>
+        {left ?? (icon && <IconTile icon={icon} tone={tone} size={40} />)}
+      </Ornament>
       <Column fill gap={0}>
         <Text variant="strong" color={tone === 'bad' ? 'danger' : 'text'}>
           {title}

@@ -16,7 +16,7 @@ const Row = ({ gap = 8, wrap, spread, style, ...props }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap', rowGap: 4 },
+  wrap: { flexWrap: 'wrap', rowGap: 6 },
   spread: { justifyContent: 'space-between' },
 });
 

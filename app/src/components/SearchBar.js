@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { FONTS, RADIUS, themedStyles, TOUCH, useColors } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
+import { ScalableInput } from './scalable';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -25,7 +25,7 @@ const SearchBar = ({
   return (
     <Row gap={4} style={[styles.bar, plain && styles.plain]}>
       <Icon name="search" color={ink} />
-      <TextInput
+      <ScalableInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

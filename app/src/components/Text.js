@@ -1,5 +1,5 @@
-import { Text as NativeText } from 'react-native';
 import { TYPE, useColors } from '../theme';
+import { ScalableText } from './scalable';
 
 const CENTERED = { textAlign: 'center' };
 
@@ -13,7 +13,7 @@ const Text = ({
 }) => {
   const colors = useColors();
   return (
-    <NativeText
+    <ScalableText
       {...props}
       style={[
         TYPE[variant],

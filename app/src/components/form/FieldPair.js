@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../scalable';
 
 // The least width of a field at the usual text size.
 const MIN_WIDTH = 120;
 
 /** Two fields side by side, or one under the other when the text is large. */
 const FieldPair = ({ children }) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.pair}>
       {children.filter(Boolean).map((field, index) => (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { FONTS, themedStyles, useColors } from '../../theme';
 import IconButton from '../IconButton';
+import { ScalableInput } from '../scalable';
 import Text from '../Text';
 import Box from './Box';
 import Field from './Field';
@@ -40,7 +40,7 @@ const TextField = ({
     >
       <Box gap={4} isFocused={isFocused} hasError={Boolean(field.error)}>
         {prefix && <Text color="soft">{prefix}</Text>}
-        <TextInput
+        <ScalableInput
           aria-label={label}
           aria-invalid={Boolean(field.error)}
           value={field.value}

@@ -2,6 +2,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import IconTile from '../../components/IconTile';
 import Note from '../../components/Note';
+import Ornament from '../../components/Ornament';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACE } from '../../theme';
@@ -13,7 +14,9 @@ const DealStanding = ({ deal }) => {
   return (
     <Card gap={SPACE.gap}>
       <Row gap={SPACE.gap}>
-        <IconTile round icon={icon} tone={tone} size={56} />
+        <Ornament>
+          <IconTile round icon={icon} tone={tone} size={56} />
+        </Ornament>
         <Column fill role="status" aria-live="polite">
           <Text variant="price" role="heading" aria-level={2}>
             {label}

@@ -8,6 +8,7 @@ import Column from '../../components/Column';
 import Divider from '../../components/Divider';
 import IconTile from '../../components/IconTile';
 import Note from '../../components/Note';
+import Ornament from '../../components/Ornament';
 import Photo from '../../components/Photo';
 import PressBadge from '../../components/PressBadge';
 import Row from '../../components/Row';
@@ -34,11 +35,13 @@ const OrderCard = ({ order, showStatus }) => {
       style={styles.card}
     >
       <Row gap={12} style={styles.top}>
-        {order.photos.length > 0 ? (
-          <Photo small url={order.photos[0]} style={styles.photo} />
-        ) : (
-          <IconTile icon={icon} size={PICTURE} />
-        )}
+        <Ornament>
+          {order.photos.length > 0 ? (
+            <Photo small url={order.photos[0]} style={styles.photo} />
+          ) : (
+            <IconTile icon={icon} size={PICTURE} />
+          )}
+        </Ornament>
         <Column fill>
           <Row wrap gap={6}>
             <Badge tone={tone} label={t(`market.kinds.${order.kind}`)} />
@@ -74,7 +77,7 @@ const OrderCard = ({ order, showStatus }) => {
             <Note icon="time-outline">{words.expiry(order)}</Note>
           )
         ) : (
-          <Row style={styles.shrinks}>
+          <Row wrap style={styles.shrinks}>
             {order.commentCount > 0 && (
               <Note
                 icon="chatbubble-outline"

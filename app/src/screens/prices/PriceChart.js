@@ -1,6 +1,7 @@
 import { formatMonthName } from '@feria/domain/format';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../components/scalable';
 import { G, Text as SvgText } from 'react-native-svg';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -27,7 +28,7 @@ const PriceChart = ({ series, points }) => {
   const [width, setWidth] = useState(240);
   const [touchedDate, setTouchedDate] = useState(null);
 
-  const fontSize = LABEL_SIZE * Math.min(window.fontScale, MAX_TEXT_SCALE);
+  const fontSize = LABEL_SIZE * Math.min(useFontScale(), MAX_TEXT_SCALE);
   const widthOf = label => label.length * fontSize * CHARACTER;
   const prices = priceTicks(points.map(point => point.price));
   const priceLabel = price =>

@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import Price from '../../components/Price';
 import Row from '../../components/Row';
+import { useFontScale } from '../../components/scalable';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import AgeNote from './AgeNote';
 import ChangeBadge from './ChangeBadge';
+
+// With less room than this, the figures move under the words.
+const LEAST_WORDS_WIDTH = 104;
 
 /** A series' latest price and change, as one button. `as` is Card where it stands alone on the page. */
 const PriceLine = ({
@@ -23,7 +27,12 @@ const PriceLine = ({
   return (
     <Frame onPress={onPress}>
       <Row wrap>
-        <Column style={styles.words}>
+        <Column
+          style={[
+            styles.words,
+            { flexBasis: LEAST_WORDS_WIDTH * useFontScale() },
+          ]}
+        >
           <Text variant="strong">{title}</Text>
           {detail && (
             <Text variant="caption" color="soft">
@@ -46,8 +55,7 @@ const PriceLine = ({
 };
 
 const styles = StyleSheet.create({
-  // With less room than this, the figures move under the words.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  words: { flexGrow: 1, flexShrink: 1 },
   figures: { marginLeft: 'auto', alignItems: 'flex-end' },
   change: { alignSelf: 'flex-end' },
 });

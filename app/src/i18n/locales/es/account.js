@@ -69,7 +69,7 @@ export default {
     },
     comments: { title: 'Comentarios', text: 'En tus anuncios y publicaciones' },
     expiry: {
-      title: 'Vencimientos',
+      title: 'Anuncios por vencer',
       text: 'Cuando un anuncio tuyo vence o está por vencer',
     },
     prices: { title: 'Alertas de precio', text: 'De los cultivos que sigues' },
