@@ -1,12 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, themedStyles } from '../theme';
 import Button from './Button';
 import Column from './Column';
 import IconTile from './IconTile';
 import Overlay from './Overlay';
 import Text from './Text';
+
+// iOS refuses to present a dialog while the one before it is still fading out.
+const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 let present = null;
 
@@ -20,6 +24,7 @@ export const showDialog = dialog =>
 const DialogHost = () => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const [dialog, setDialog] = useState(null);
   useEffect(() => {
     present = setDialog;
@@ -40,8 +45,16 @@ const DialogHost = () => {
   };
 
   return (
-    <Overlay label={title} onClose={() => answer(false)} style={styles.overlay}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+    <Overlay
+      animationType={ANIMATION}
+      label={title}
+      onClose={() => answer(false)}
+      style={styles.overlay}
+    >
+      <ScrollView
+        style={[styles.dialog, { marginBottom: bottom + 24 }]}
+        contentContainerStyle={styles.content}
+      >
         <Column gap={8} style={styles.message}>
           <IconTile icon={icon} tone={tone} size={72} round />
           <Text
@@ -82,7 +95,6 @@ const useStyles = themedStyles(colors => ({
     flexGrow: 0,
     width: '88%',
     maxWidth: 380,
-    marginBottom: 24,
     borderRadius: RADIUS.header,
     backgroundColor: colors.card,
   },

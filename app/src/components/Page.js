@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { RevealContext, useRevealer } from '../hooks/useReveal';
 import { SPACE } from '../theme';
 import ScreenFrame from './ScreenFrame';
+import Scroller from './Scroller';
 import Unloaded, { hasAnswer } from './Unloaded';
 
 /**
@@ -16,25 +16,19 @@ const Page = ({
   footer,
   children,
 }) => {
-  const { scroller, content, reveal } = useRevealer();
   const refreshControl = usePullToRefresh(onRefresh);
   const isReady = hasAnswer(query);
   const draw = part =>
     typeof part === 'function' ? part(query.currentData) : part;
   return (
     <ScreenFrame header={header} query={query} footer={isReady && draw(footer)}>
-      <ScrollView
-        ref={scroller}
+      <Scroller
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        contentStyle={styles.content}
       >
-        <View ref={content} collapsable={false} style={styles.content}>
-          <RevealContext value={reveal}>
-            {isReady ? draw(children) : <Unloaded query={query} />}
-          </RevealContext>
-        </View>
-      </ScrollView>
+        {isReady ? draw(children) : <Unloaded query={query} />}
+      </Scroller>
     </ScreenFrame>
   );
 };

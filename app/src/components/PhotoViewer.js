@@ -10,7 +10,7 @@ import Text from './Text';
 /** One photo over the whole screen. `onIndex(null)` closes it. */
 const PhotoViewer = ({ photos, index, onIndex }) => {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const count = photos.length;
   const label = t('common.photos.numbered', { number: index + 1, count });
@@ -23,7 +23,17 @@ const PhotoViewer = ({ photos, index, onIndex }) => {
       aria-label={label}
       onRequestClose={close}
     >
-      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.viewer,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
         <Row spread style={styles.bar}>
           <Text variant="strong" color="onPhoto">
             {label}

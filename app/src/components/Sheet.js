@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, RADIUS, SPACE, themedStyles } from '../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
+import Scroller from './Scroller';
 import Text from './Text';
 
 /** A panel from the foot of the screen, open while it is rendered. A `tall` one holds a list that scrolls by itself. */
@@ -36,12 +37,7 @@ const Sheet = ({ title, onClose, footer, tall, children }) => {
         {tall ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <Scroller contentStyle={styles.content}>{children}</Scroller>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

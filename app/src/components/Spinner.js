@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '../theme';
 
 const Spinner = () => {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator
+    <View
+      accessible
+      role="progressbar"
       aria-label={t('common.loading')}
-      size="large"
-      color={useColors().accent}
       style={styles.spinner}
-    />
+    >
+      <ActivityIndicator aria-hidden size="large" color={useColors().accent} />
+    </View>
   );
 };
 

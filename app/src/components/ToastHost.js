@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import Icon from './Icon';
@@ -18,7 +18,12 @@ const readingTimeMs = text => 2500 + 45 * text.length;
 let present = null;
 
 /** A short message that leaves by itself. `tone` is good, bad or plain. */
-export const showToast = (text, tone = 'plain') => present({ text, tone });
+export const showToast = (text, tone = 'plain') =>
+  present({
+    text,
+    tone,
+    keyboardHeight: Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  });
 
 const ToastHost = () => {
   const styles = useStyles();
@@ -35,7 +40,10 @@ const ToastHost = () => {
 
   return (
     toast && (
-      <View role="alert" style={[styles.toast, { bottom: bottom + LIFT }]}>
+      <View
+        role="alert"
+        style={[styles.toast, { bottom: bottom + toast.keyboardHeight + LIFT }]}
+      >
         <Icon name={ICONS[toast.tone]} size={22} color="onInverse" />
         <Text color="onInverse" style={styles.text}>
           {toast.text}

@@ -1,49 +1,66 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-} from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { SPACE } from '../theme';
 
-// Leaves room above a field for its label.
-const MARGIN = 48;
-
-export const RevealContext = createContext(() => {});
-
-/** Returns `reveal(view)`, which scrolls the page that holds the view until it shows. */
-export const useReveal = () => useContext(RevealContext);
-
-/** The page's side of `useReveal`. It also keeps the field being typed in above the keyboard. */
-export const useRevealer = () => {
-  const scroller = useRef(null);
-  const content = useRef(null);
-  const frame = useRef(null);
+const createRevealer = () => {
+  const scroller = { current: null };
+  const content = { current: null };
+  let frame = null;
+  let followed = null;
 
   // Of several fields that ask at once, the first is the highest.
-  const reveal = useCallback(view => {
-    frame.current ??= requestAnimationFrame(() => {
-      frame.current = null;
+  const scrollTo = view => {
+    frame ??= requestAnimationFrame(() => {
+      frame = null;
       if (!content.current) return;
-      view?.measureLayout(
+      view.measureLayout(
         content.current,
-        (_x, y) => scroller.current?.scrollTo({ y: Math.max(0, y - MARGIN) }),
+        (_x, y) =>
+          scroller.current?.scrollTo({ y: Math.max(0, y - SPACE.gap) }),
         () => {},
       );
     });
-  }, []);
+  };
 
+  const clearKeyboard = () => {
+    if (followed && Keyboard.isVisible()) scrollTo(followed);
+  };
+
+  return {
+    scroller,
+    content,
+    clearKeyboard,
+    reveal: view => {
+      followed = null;
+      scrollTo(view);
+    },
+    follow: view => {
+      followed = view;
+      clearKeyboard();
+      return () => {
+        if (followed === view) followed = null;
+      };
+    },
+  };
+};
+
+export const RevealContext = createContext(createRevealer());
+
+/**
+ * `reveal(view)` scrolls the Scroller that holds the view until it shows. `follow(view)` keeps it above the keyboard,
+ * and returns the function that stops doing so.
+ */
+export const useReveal = () => useContext(RevealContext);
+
+/** The Scroller's side of `useReveal`. */
+export const useRevealer = () => {
+  const [revealer] = useState(createRevealer);
   useEffect(() => {
-    const keyboard = Keyboard.addListener('keyboardDidShow', () =>
-      reveal(TextInput.State.currentlyFocusedInput()),
+    const shown = Keyboard.addListener(
+      'keyboardDidShow',
+      revealer.clearKeyboard,
     );
-    return () => {
-      keyboard.remove();
-      cancelAnimationFrame(frame.current);
-      frame.current = null;
-    };
-  }, [reveal]);
-
-  return { scroller, content, reveal };
+    return () => shown.remove();
+  }, [revealer]);
+  return revealer;
 };

@@ -5,11 +5,13 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { showToast } from '../components/ToastHost';
 import LiveNotifications from '../screens/notifications/LiveNotifications';
 import { selectHasExpired } from '../store/session';
-import { useColors, useScheme } from '../theme';
+import { themedStyles, useColors, useScheme } from '../theme';
 import { linking } from './links';
 import { navigationRef } from './navigationRef';
 import { askToSignIn } from './signIn';
@@ -39,6 +41,13 @@ const SignInOnExpiry = () => {
   return null;
 };
 
+// On a phone held sideways, the camera and Android's buttons are at the sides.
+const ClearOfSides = ({ children }) => {
+  const { left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left, paddingRight: right };
+  return <View style={[useStyles().frame, sides]}>{children}</View>;
+};
+
 const Navigation = () => {
   const [isReady, setIsReady] = useState(false);
   const theme = useNavigationTheme();
@@ -50,11 +59,17 @@ const Navigation = () => {
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setIsReady(true)}
     >
-      <Tabs />
+      <ClearOfSides>
+        <Tabs />
+      </ClearOfSides>
       {isReady && <SignInOnExpiry />}
       {isReady && <LiveNotifications />}
     </NavigationContainer>
   );
 };
+
+const useStyles = themedStyles(colors => ({
+  frame: { flex: 1, backgroundColor: colors.header },
+}));
 
 export default Navigation;

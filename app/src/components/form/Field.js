@@ -8,12 +8,24 @@ import Note from '../Note';
 import Text from '../Text';
 
 /** The label above a control, and under it the text of its `error` code or else its `hint`. */
-const Field = ({ label, optional, hint, error, style, children }) => {
+const Field = ({
+  label,
+  optional,
+  hint,
+  error,
+  isFocused,
+  style,
+  children,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const view = useRef(null);
-  const reveal = useReveal();
+  const { reveal, follow } = useReveal();
   const { submitCount, isSubmitting } = useContext(FormikContext) ?? {};
+
+  useEffect(() => {
+    if (isFocused) return follow(view.current);
+  }, [isFocused, follow]);
 
   const revealError = useEffectEvent(() => error && reveal(view.current));
   useEffect(() => {

@@ -36,6 +36,7 @@ const TextField = ({
       optional={optional}
       hint={hint}
       error={field.error}
+      isFocused={isFocused}
       style={style}
     >
       <Box gap={4} isFocused={isFocused} hasError={Boolean(field.error)}>

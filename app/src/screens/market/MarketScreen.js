@@ -100,6 +100,7 @@ const MarketScreen = ({ navigation }) => {
           filters={toQuery(filters, search)}
           position={position}
           onCanton={showCanton}
+          onClose={() => setWantsMap(false)}
         />
       ) : (
         <ListPage

@@ -14,7 +14,7 @@ const AgeNote = ({ series, text }) => {
       </Text>
     );
   return (
-    <View role="img" aria-label={`${text}. ${t('prices.outdated')}`}>
+    <View accessible role="img" aria-label={`${text}. ${t('prices.outdated')}`}>
       <Note icon="time-outline">{text}</Note>
     </View>
   );

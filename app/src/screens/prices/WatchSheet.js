@@ -53,7 +53,9 @@ const WatchSheet = ({ cropId, series, allSeries, watch, onClose }) => {
       finish('saved');
     },
   });
-  const stop = async () => (await unwatchCrop(cropId)) && finish('stopped');
+  // A failure is told in a toast, which the open sheet would hide.
+  const stop = async () =>
+    (await unwatchCrop(cropId)) ? finish('stopped') : onClose();
 
   const footer = (
     <Column gap={8}>

@@ -4,16 +4,26 @@ import { ScrollView, View } from 'react-native';
 import ScreenFrame from '../../../components/ScreenFrame';
 import Text from '../../../components/Text';
 import Unloaded, { hasAnswer } from '../../../components/Unloaded';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useOrderMapQuery } from '../../../store/orders';
 import { RADIUS, SPACE, themedStyles } from '../../../theme';
 import OrderMap from './OrderMap';
 
 /** The marketplace with the map where the list was. */
-const MapPage = ({ header, top, empty, filters, position, onCanton }) => {
+const MapPage = ({
+  header,
+  top,
+  empty,
+  filters,
+  position,
+  onCanton,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const query = useOrderMapQuery(filters);
   const [size, setSize] = useState(null);
+  useAndroidBack(onClose);
   const hasOrders = hasAnswer(query) && query.currentData.total > 0;
   const measure = ({ nativeEvent: { layout } }) =>
     setSize({ width: layout.width, height: layout.height });
