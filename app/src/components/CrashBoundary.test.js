@@ -24,6 +24,6 @@ test('a crash in a screen is reported, and shows a way out', async () => {
   await press('Ir al inicio');
   await screen.findByRole('heading', { name: 'Feria' });
   await press('Perfil');
-  await screen.findByRole('button', { name: 'Entrar' });
+  await screen.findByRole('button', { name: 'Iniciar sesión' });
   expect(screen.queryByText('Algo salió mal')).toBeNull();
 });

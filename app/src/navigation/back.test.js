@@ -24,7 +24,7 @@ const tab = name => screen.getByRole('tab', { name });
   test('retraces screens and tabs, and only then leaves the app', async () => {
     await openApp();
     await press('Perfil');
-    await press('Entrar');
+    await press('Iniciar sesión');
     await screen.findByLabelText('Contraseña');
 
     await pressBack();

@@ -41,14 +41,12 @@ const Field = ({
       )}
       {children}
       {error ? (
-        <Note
-          icon="alert-circle"
-          color="danger"
-          role="alert"
-          aria-live="polite"
-        >
-          {format.error(error)}
-        </Note>
+        // On a phone only a View can be a live region.
+        <View aria-live="polite">
+          <Note icon="alert-circle" color="danger" role="alert">
+            {format.error(error)}
+          </Note>
+        </View>
       ) : (
         Boolean(hint) && (
           <Text variant="caption" color="soft">
