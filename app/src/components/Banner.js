@@ -38,7 +38,12 @@ const Banner = ({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 12, borderRadius: RADIUS.tile },
   text: { flex: 1, paddingVertical: 8 },
-  action: { minHeight: TOUCH, maxWidth: '50%', justifyContent: 'center' },
+  action: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '50%',
+    justifyContent: 'center',
+  },
   link: { textDecorationLine: 'underline' },
 });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import Ornament from '../../components/Ornament';
 import PersonRow from '../../components/PersonRow';
 import Row from '../../components/Row';
 import TrustMark from '../../components/TrustMark';
@@ -23,7 +24,9 @@ const CandidateCard = ({ candidate, ...press }) => {
         right={
           <Row gap={4}>
             <TrustMark large score={candidate.trustScore} />
-            <Icon name="chevron-forward" />
+            <Ornament>
+              <Icon name="chevron-forward" />
+            </Ornament>
           </Row>
         }
         onPress={undefined}

@@ -1,6 +1,6 @@
 import { formatMonthName } from '@feria/domain/format';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useFontScale } from '../../components/scalable';
 import { G, Text as SvgText } from 'react-native-svg';
 import Text from '../../components/Text';
@@ -24,7 +24,6 @@ const PriceChart = ({ series, points }) => {
   const text = useSeriesText();
   const styles = useStyles();
   const { soft } = useColors();
-  const window = useWindowDimensions();
   const [width, setWidth] = useState(240);
   const [touchedDate, setTouchedDate] = useState(null);
 
