@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { formatInstant } from '@feria/domain/format';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { postOrder } from '../../../server/testing/orders';
 import { closeApp, openApp, press, type } from '../testing/app';
 import { device } from '../testing/device';
@@ -73,7 +73,9 @@ test.each([502, 200, 'dropped'])(
     device.fateOf = () => null;
     await press('Reintentar');
     await screen.findByText('Cacao CCN-51 seco');
-    expect(screen.queryByText(/No pudimos actualizar/)).toBeNull();
+    await waitFor(() =>
+      expect(screen.queryByText(/No pudimos actualizar/)).toBeNull(),
+    );
   },
 );
 
