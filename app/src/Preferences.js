@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
+import { LanguageContext } from './hooks/useFormat';
 import i18n from './i18n';
 import { applyColorScheme } from './services/colorScheme';
 import { selectSettings } from './store/settings';
@@ -20,7 +21,7 @@ const Preferences = ({ children }) => {
 
   return (
     <SchemeContext value={theme === 'system' ? systemScheme : theme}>
-      {children}
+      <LanguageContext value={language}>{children}</LanguageContext>
     </SchemeContext>
   );
 };

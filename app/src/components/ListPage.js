@@ -31,6 +31,7 @@ const ListPage = ({
   onRefresh = query?.refetch,
   footer,
   floating,
+  drawDistance,
 }) => {
   const list = useRef(null);
   const pagedItems = useItems(items ? null : query);
@@ -39,7 +40,8 @@ const ListPage = ({
 
   useScrollToTop(list);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset() > 0)
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [listKey]);
 
   const renderRow = useCallback(
@@ -69,6 +71,7 @@ const ListPage = ({
         maintainVisibleContentPosition={FOLLOW_TOP}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        drawDistance={drawDistance}
         refreshControl={refreshControl}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}

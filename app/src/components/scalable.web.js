@@ -25,9 +25,9 @@ const scalable = Base => {
         <Base
           {...props}
           style={[
+            styles.withinRow,
             style,
             {
-              maxWidth: '100%',
               fontSize: fontSize * scale,
               lineHeight: lineHeight && lineHeight * scale,
             },
@@ -43,3 +43,6 @@ export const ScalableText = scalable(Text);
 export const ScalableInput = scalable(TextInput);
 
 export const useFontScale = () => FONT_SCALE;
+
+// On a phone, text in a wrapping row is never wider than the row.
+const styles = StyleSheet.create({ withinRow: { maxWidth: '100%' } });

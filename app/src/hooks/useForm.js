@@ -34,6 +34,8 @@ export const useForm = ({ initialValues, validate, onSubmit, draftKey }) => {
         forgetDraft();
       } catch (error) {
         if (error instanceof Error) reportError(error);
+        // What this key made has since been deleted, so the next save is a new request.
+        if (error.status === 404) requestKey.current = nanoid();
         if (error.fields) setErrors(error.fields);
         setStatus(error.fields ? undefined : (error.code ?? 'internal'));
       }

@@ -9,7 +9,7 @@ import {
   formatPercent,
 } from '@feria/domain/format';
 import { DAY, HOUR, MINUTE } from '@feria/domain/time';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import i18n from '../i18n';
 
 const formatAgo = (instant, language) => {
@@ -39,5 +39,8 @@ const formatsFor = language => ({
 
 const FORMATS = { es: formatsFor('es'), en: formatsFor('en') };
 
+// Every row of a list formats several figures, and a context is much lighter than useTranslation.
+export const LanguageContext = createContext('es');
+
 /** Figures, dates and error codes as text in the user's language. */
-export const useFormat = () => FORMATS[useTranslation().i18n.language];
+export const useFormat = () => FORMATS[useContext(LanguageContext)];

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { showToast } from '../components/ToastHost';
+import { useCrops } from '../hooks/useCrops';
 import LiveNotifications from '../screens/notifications/LiveNotifications';
 import { selectHasExpired } from '../store/session';
 import { themedStyles, useColors, useScheme } from '../theme';
@@ -46,6 +47,10 @@ const ClearOfSides = ({ children }) => {
   const { left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   return <View style={[useStyles().frame, sides]}>{children}</View>;
+// Whichever tab opens, prices load at launch, so that they are there when the signal is not.
+const PricesAtLaunch = () => {
+  useCrops();
+  return null;
 };
 
 const Navigation = () => {
@@ -62,6 +67,7 @@ const Navigation = () => {
       <ClearOfSides>
         <Tabs />
       </ClearOfSides>
+      <PricesAtLaunch />
       {isReady && <SignInOnExpiry />}
       {isReady && <LiveNotifications />}
     </NavigationContainer>

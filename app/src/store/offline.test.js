@@ -34,6 +34,17 @@ test('acceptance check 12: offline, cached prices show under the banner and Crea
   ).toBeDisabled();
 });
 
+test('prices are kept even if she never opened them', async () => {
+  await openApp();
+  await waitFor(async () =>
+    expect(await storedText()).toContain('cacao-ccn51'),
+  );
+  await closeApp();
+  device.isOnline = false;
+  await openApp({ link: 'precios' });
+  expect(await findCacao()).toBeOnTheScreen();
+});
+
 test('a cold start with no signal is still signed in, with the chart and the feed that she saw', async () => {
   const user = await server.signUp('rosa');
   await postOrder(user, { title: 'Mi cosecha' });

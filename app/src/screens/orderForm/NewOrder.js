@@ -5,7 +5,10 @@ import { useSelector, useStore } from 'react-redux';
 import { showToast } from '../../components/ToastHost';
 import { useUser } from '../../hooks/useUser';
 import { selectDraft, selectLastContact } from '../../store/drafts';
-import { useCreateOrderMutation } from '../../store/orders';
+import {
+  useCreateOrderMutation,
+  useEditOrderMutation,
+} from '../../store/orders';
 import { selectSettings } from '../../store/settings';
 import OrderEditor from './OrderEditor';
 
@@ -18,6 +21,11 @@ const draftKeyFor = (state, { id, cropId }) => {
   return isForAnother ? `${DRAFT}/like/${id ?? cropId}` : DRAFT;
 };
 
+const differs = (order, saved) =>
+  Object.keys(order).some(
+    field => JSON.stringify(order[field]) !== JSON.stringify(saved[field]),
+  );
+
 /** A new order, begun from `seed`: a crop, or an ended order to post again. */
 const NewOrder = ({ header, seed }) => {
   const { t } = useTranslation();
@@ -27,6 +35,7 @@ const NewOrder = ({ header, seed }) => {
   const { province } = useSelector(selectSettings);
   const lastContact = useSelector(selectLastContact);
   const [createOrder] = useCreateOrderMutation();
+  const [editOrder] = useEditOrderMutation();
   const [draftKey] = useState(() => draftKeyFor(store.getState(), seed));
   const start = {
     contactPhone: user.phone,
@@ -37,7 +46,11 @@ const NewOrder = ({ header, seed }) => {
   };
 
   const save = async (order, requestKey) => {
-    const { id } = await createOrder({ ...order, requestKey }).unwrap();
+    const saved = await createOrder({ ...order, requestKey }).unwrap();
+    const { id } = saved;
+    // After a lost reply the server returns the first try, without what she has changed since.
+    if (saved.kind === order.kind && differs(order, saved))
+      await editOrder({ ...order, id }).unwrap();
     showToast(t('orderForm.published'), 'good');
     if (navigation.isFocused()) navigation.replace('Order', { orderId: id });
   };

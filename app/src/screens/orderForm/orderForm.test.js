@@ -73,7 +73,7 @@ test('the form echoes the amount, the total and the official price in her unit',
   expect(await screen.findByText('$2,53 /kg')).toBeOnTheScreen();
 });
 
-test('a save whose reply is lost makes one order, even after a restart', async () => {
+test('a save whose reply is lost makes one order, with what she changed after a restart', async () => {
   const user = await fillInCacao('cris');
   device.fateOf = ({ method }) => method === 'POST' && 'replyLost';
   await press('Publicar anuncio');
@@ -82,8 +82,9 @@ test('a save whose reply is lost makes one order, even after a restart', async (
   device.fateOf = () => null;
   await openApp({ link: 'nuevo-anuncio' });
   await screen.findByText('Recuperamos tu borrador.');
+  await type('Precio', '30');
   await publish();
-  expect(await ordersOf(user)).toHaveLength(1);
+  expect(await ordersOf(user)).toMatchObject([{ price: 30 }]);
 
   await openApp({ link: 'nuevo-anuncio' });
   expect(await screen.findByLabelText('Cantidad')).toHaveDisplayValue('');

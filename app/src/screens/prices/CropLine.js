@@ -1,5 +1,6 @@
 import { cropName } from '@feria/domain/cropSearch';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../i18n/dotted';
 import PriceLine from './PriceLine';
@@ -28,4 +29,4 @@ const CropLine = ({ crop, ...props }) => {
   );
 };
 
-export default CropLine;
+export default memo(CropLine);

@@ -18,6 +18,9 @@ import PriceNotices from './PriceNotices';
 import ProvinceSheet from './ProvinceSheet';
 import { usePriceList } from './usePriceList';
 
+// One element for every render, so that typing does not draw it again.
+const BELL = <Bell />;
+
 const PricesScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -48,7 +51,7 @@ const PricesScreen = () => {
         t('prices.referenceOnly'),
         dataDate && t('prices.dataUntil', { period: format.month(dataDate) }),
       )}
-      actions={<Bell />}
+      actions={BELL}
     >
       <SearchBar
         label={t('prices.search')}
@@ -103,6 +106,8 @@ const PricesScreen = () => {
         items={list.rows}
         renderItem={renderRow}
         listKey={dotted(text, category, province)}
+        // A search draws only the rows that show, so that each letter is answered sooner.
+        drawDistance={text ? 0 : undefined}
         top={top}
         empty={empty}
       />
