@@ -47,6 +47,8 @@ const ClearOfSides = ({ children }) => {
   const { left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   return <View style={[useStyles().frame, sides]}>{children}</View>;
+};
+
 // Whichever tab opens, prices load at launch, so that they are there when the signal is not.
 const PricesAtLaunch = () => {
   useCrops();
