@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { postOrder } from '../server/orders/testOrders.js';
+import { postOrder } from '../server/testing/orders.js';
 import { PASSWORD } from '../server/testing/client.js';
 import { picture } from '../server/testing/photos.js';
 import { inspect } from './support/inspect.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { DAY } from '@feria/domain/time';
-import { postOrder } from '../server/orders/testOrders.js';
+import { postOrder } from '../server/testing/orders.js';
 import { PASSWORD } from '../server/testing/client.js';
 import { uploadPhoto } from '../server/testing/photos.js';
 import { importPrices } from '../server/testing/prices.js';

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY } from '@feria/domain/time';
 import { recountAllTrust } from '../deals/trust.js';
-import { postOrder } from '../orders/testOrders.js';
+import { postOrder } from '../testing/orders.js';
 import { raw, sql } from '../platform/sql.js';
 import { PASSWORD } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';

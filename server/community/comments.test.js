@@ -10,7 +10,7 @@ import {
   notificationsOf,
   publish,
   readPages,
-} from './testCommunity.js';
+} from '../testing/community.js';
 
 const TARGETS = {
   order: {

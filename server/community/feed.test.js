@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '@feria/domain/time';
 import { postOrder } from '../testing/orders.js';
 import { startTestServer } from '../testing/testServer.js';
 import { hidePost } from './lifecycle.js';
-import { leave, publish, readPages } from './testCommunity.js';
+import { leave, publish, readPages } from '../testing/community.js';
 
 const CACAO = 'cacao-ccn51';
 

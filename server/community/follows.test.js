@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { startTestServer } from '../testing/testServer.js';
-import { leave, notificationsOf } from './testCommunity.js';
+import { leave, notificationsOf } from '../testing/community.js';
 
 const FOLLOW_ROSA = '/users/Rosa/follow';
 

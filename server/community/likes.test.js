@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { startTestServer } from '../testing/testServer.js';
 import { removeLikesBy } from './lifecycle.js';
-import { notificationsOf, publish, trustOf } from './testCommunity.js';
+import { notificationsOf, publish, trustOf } from '../testing/community.js';
 
 const start = async t => {
   const server = await startTestServer(t);

@@ -4,7 +4,12 @@ import { DAY } from '@feria/domain/time';
 import { uploadPhoto } from '../testing/photos.js';
 import { startTestServer } from '../testing/testServer.js';
 import { hidePost, unhidePost } from './lifecycle.js';
-import { comment, notificationsOf, publish, trustOf } from './testCommunity.js';
+import {
+  comment,
+  notificationsOf,
+  publish,
+  trustOf,
+} from '../testing/community.js';
 
 test('a post keeps its text, photos and crop, and guests see no phone in it', async t => {
   const server = await startTestServer(t);

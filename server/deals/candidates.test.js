@@ -12,7 +12,7 @@ import {
   statusOf,
   succeeded,
 } from '../testing/deals.js';
-import { startWithTraders } from './testTraders.js';
+import { startWithTraders } from '../testing/traders.js';
 
 const candidatesOf = (owner, order, query = '') =>
   succeeded(owner.get(`/orders/${order.id}/candidates${query}`));

@@ -14,7 +14,7 @@ import {
   statusOf,
   succeeded,
 } from '../testing/deals.js';
-import { startWithTraders } from './testTraders.js';
+import { startWithTraders } from '../testing/traders.js';
 import { timeOutRequests } from './timeouts.js';
 
 const ROUNDS = 8;

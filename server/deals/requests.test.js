@@ -14,7 +14,7 @@ import {
   statusOf,
   succeeded,
 } from '../testing/deals.js';
-import { startWithTraders } from './testTraders.js';
+import { startWithTraders } from '../testing/traders.js';
 
 test('acceptance 6, completion confirmed: the order is completed and both scores rise by 8', async t => {
   const { ana, beto, scoresOf } = await startWithTraders(t);

@@ -11,7 +11,7 @@ import {
   statusOf,
   succeeded,
 } from '../testing/deals.js';
-import { startWithTraders } from './testTraders.js';
+import { startWithTraders } from '../testing/traders.js';
 import { recountAllTrust } from './trust.js';
 
 test('a pair’s deals on days 0, 20 and 30 count yes, no and yes, whoever owns the order', async t => {

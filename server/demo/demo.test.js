@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { KINDS } from '@feria/domain/orderKinds';
 import { validateOrder } from '@feria/domain/orders';
 import { recountAllTrust } from '../deals/trust.js';
-import { ordersAt } from '../orders/testOrders.js';
+import { ordersAt } from '../testing/market.js';
 import { PASSWORD } from '../testing/client.js';
 import { runFeria } from '../testing/processes.js';
 import { startTestServer } from '../testing/testServer.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toIso } from '@feria/domain/time';
-import { CACAO_ORDER, postOrder } from '../orders/testOrders.js';
+import { CACAO_ORDER, postOrder } from '../testing/orders.js';
 import { PASSWORD } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { startModeratedServer } from '../testing/reported.js';

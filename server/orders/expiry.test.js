@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY } from '@feria/domain/time';
 import { hideOrder, unhideOrder } from './lifecycle.js';
-import { postOrder, requestDeal, startMarket, titlesAt } from './testOrders.js';
+import { requestDeal, startMarket, titlesAt } from '../testing/market.js';
+import { postOrder } from '../testing/orders.js';
 
 const start = async t => {
   const market = await startMarket(t);

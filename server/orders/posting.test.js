@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, HOUR } from '@feria/domain/time';
 import { uploadPhoto } from '../testing/photos.js';
-import { CACAO_ORDER, postOrder, startMarket, titlesAt } from './testOrders.js';
+import { startMarket, titlesAt } from '../testing/market.js';
+import { CACAO_ORDER, postOrder } from '../testing/orders.js';
 
 const statusesOf = answers => answers.map(answer => answer.status).sort();
 

@@ -5,7 +5,8 @@ import { PASSWORD } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { importPrices } from '../testing/prices.js';
 import { hideOrder, unhideOrder } from './lifecycle.js';
-import { postOrder, requestDeal, startMarket, titlesAt } from './testOrders.js';
+import { requestDeal, startMarket, titlesAt } from '../testing/market.js';
+import { postOrder } from '../testing/orders.js';
 
 test("the reference is the order's province's, in the order's unit, and absent where units do not convert", async t => {
   const { context, rosa } = await startMarket(t);

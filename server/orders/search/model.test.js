@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { getDistance } from 'geolib';
 import { insertMany } from '../../demo/queries.js';
 import { toNewRow } from '../columns.js';
-import { ordersAt, startMarket } from '../testOrders.js';
+import { ordersAt, startMarket } from '../../testing/market.js';
 import { listNewOrders } from './listings.js';
 import { SLOTS } from './slotSets.js';
 

@@ -3,7 +3,8 @@ import test from 'node:test';
 import { buildApp } from '../../app.js';
 import { openContext } from '../../platform/context.js';
 import { createClient, sendByInjection } from '../../testing/client.js';
-import { ordersAt, postOrder, startMarket, titlesAt } from '../testOrders.js';
+import { ordersAt, startMarket, titlesAt } from '../../testing/market.js';
+import { postOrder } from '../../testing/orders.js';
 
 const AMBATO = { province: '18', canton: '1801' };
 const IN_QUEVEDO = 'lat=-1.03&lng=-79.46';

@@ -1,5 +1,5 @@
-import { startTestServer } from '../testing/testServer.js';
-import { succeeded } from '../testing/deals.js';
+import { startTestServer } from './testServer.js';
+import { succeeded } from './deals.js';
 
 /** A server with three traders. Scores are read as a guest, since a signed-in request counts as activity. */
 export const startWithTraders = async t => {

@@ -1,6 +1,6 @@
 // Steps that this folder's tests share.
 import assert from 'node:assert/strict';
-import { PASSWORD } from '../testing/client.js';
+import { PASSWORD } from './client.js';
 
 const create = async (user, path, fields) => {
   const { status, body } = await user.post(path, fields);

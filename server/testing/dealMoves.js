@@ -1,7 +1,7 @@
 // What users and a moderator try in the property test. A move gives who acts (the moderator unless `by` says), the
 // call, whether the rules allow it, and how it changes the model; or nothing, when there is nothing to act on.
-import { CACAO_ORDER } from '../testing/orders.js';
-import { endDeal, ordersToday, shownStatus, waitingOn } from './testModel.js';
+import { CACAO_ORDER } from './orders.js';
+import { endDeal, ordersToday, shownStatus, waitingOn } from './dealModel.js';
 
 const isOpen = order => shownStatus(order) === 'open';
 const inSight = item => !item.isHidden && !item.isDeleted;

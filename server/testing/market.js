@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-import { startTestServer } from '../testing/testServer.js';
-
-export { CACAO_ORDER, postOrder } from '../testing/orders.js';
+import { startTestServer } from './testServer.js';
 
 /** The test server with two users, `rosa` and `luis`. */
 export const startMarket = async (t, options) => {
