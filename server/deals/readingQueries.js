@@ -26,7 +26,7 @@ const pageByRank = (db, { userId, rank, where, after, limit }) =>
       userId,
       sql`
       SELECT c.*, ${rank} AS rank FROM completions c
-      WHERE ${allOf([involving(userId), where, after.length > 0 && sql`(${rank}, c.id) < (${after[0]}, ${after[1]})`])}
+      WHERE ${allOf([involving(userId), where, after.length > 0 && sql`(${rank}, c.id) < (CAST(${after[0]} AS BIGINT), ${after[1]})`])}
       ORDER BY rank DESC, c.id DESC LIMIT ${limit}`,
     )}
     ORDER BY c.rank DESC, c.id DESC`);

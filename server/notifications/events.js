@@ -23,7 +23,7 @@ const tokenIn = message => {
 };
 
 // Two signals, because each side can see only one: phones answer a ping by themselves, but never tell the app.
-const startHeartbeat = (clients, everyMs) => {
+const startHeartbeat = (clients, greeted, everyMs) => {
   const silent = new WeakSet();
   return setInterval(() => {
     for (const socket of clients) {
@@ -34,7 +34,8 @@ const startHeartbeat = (clients, everyMs) => {
       silent.add(socket);
       socket.once('pong', () => silent.delete(socket));
       socket.ping();
-      socket.send(HEARTBEAT);
+      // A client's first message is always the answer to its token.
+      if (greeted.has(socket)) socket.send(HEARTBEAT);
     }
   }, everyMs).unref();
 };
@@ -56,10 +57,13 @@ export const serveEvents = async (
     closeTimeout: CLOSE_WAIT_MS,
   });
 
+  const greeted = new WeakSet();
   const greet = async (socket, message) => {
     try {
-      if (await audience.admit(socket, tokenIn(message))) socket.send(READY);
-      else socket.close(CLOSE_UNAUTHORIZED);
+      if (!(await audience.admit(socket, tokenIn(message))))
+        return socket.close(CLOSE_UNAUTHORIZED);
+      socket.send(READY);
+      greeted.add(socket);
     } catch (err) {
       context.log.error({ err }, 'could not check a socket’s token');
       socket.close(CLOSE_SERVER_ERROR);
@@ -83,7 +87,7 @@ export const serveEvents = async (
       ? sockets.handleUpgrade(request, connection, head, accept)
       : refuseConnection(new Error('No socket at this path'), connection),
   );
-  const heartbeat = startHeartbeat(sockets.clients, heartbeatMs);
+  const heartbeat = startHeartbeat(sockets.clients, greeted, heartbeatMs);
 
   return async () => {
     clearInterval(heartbeat);
