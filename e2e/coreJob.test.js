@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { MINUTE } from '@feria/domain/time';
 import { PASSWORD } from '../server/testing/client.js';
 import { choose, fill, press, see, story } from './support/story.js';
 
@@ -52,5 +53,17 @@ story(
 
     await press(buyer, 'Llamar');
     await see(buyer, '099 000 0001');
+  },
+);
+
+story(
+  'the order form opens after she has spent minutes reading a price',
+  async ({ server, open }) => {
+    const user = await server.signUp('finca_rosa');
+    const page = await open('precios/cacao-ccn51', { user });
+    await see(page, 'Promedio');
+    await page.clock.setFixedTime(Date.now() + 5 * MINUTE);
+    await press(page, 'Publicar un anuncio de este cultivo');
+    await see(page, 'Cantidad y precio');
   },
 );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useIsOnline } from './useIsOnline';
 
@@ -20,9 +20,15 @@ export const useKeptFresh = query => {
     if (navigation.isFocused() && needsLoading(query)) query.refetch();
   });
 
+  // Not on mounting: the query loads itself then, and cannot be reloaded before its owner's effect has started it.
+  const wasOnline = useRef(isOnline);
+  useEffect(() => {
+    if (isOnline && !wasOnline.current) refresh();
+    wasOnline.current = isOnline;
+  }, [isOnline]);
+
   useEffect(() => {
     if (!isOnline) return undefined;
-    refresh();
     const stopWatchingFocus = navigation.addListener('focus', () => refresh());
     const foreground = AppState.addEventListener(
       'change',
