@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { MINUTE } from '@feria/domain/time';
 import { PASSWORD } from '../server/testing/client.js';
+import { postOrder } from '../server/testing/orders.js';
 import { choose, fill, press, see, story } from './support/story.js';
 
 const register = async (page, username) => {
@@ -65,5 +66,18 @@ story(
     await page.clock.setFixedTime(Date.now() + 5 * MINUTE);
     await press(page, 'Publicar un anuncio de este cultivo');
     await see(page, 'Cantidad y precio');
+  },
+);
+
+story(
+  'an order opens from its card after the signal is lost',
+  async ({ server, open }) => {
+    await postOrder(await server.signUp('finca_rosa'));
+    const page = await open('mercado');
+    await see(page, 'finca_rosa');
+    await page.context().setOffline(true);
+    await press(page, /finca_rosa/);
+    await see(page, 'total $2.500,00');
+    await see(page, 'Sin conexión – datos del');
   },
 );

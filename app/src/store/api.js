@@ -53,3 +53,18 @@ export const createRequest =
     data,
     headers: { 'Idempotency-Key': requestKey },
   });
+
+/** The `onQueryStarted` of a mutation whose answer is what the query `endpointName` gives for its id. */
+export const showsAnswerIn =
+  endpointName =>
+  (_argument, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) =>
+        dispatch(
+          api.util.upsertQueryEntries([
+            { endpointName, arg: data.id, value: data },
+          ]),
+        ),
+      // The button that asked shows the failure.
+      () => {},
+    );

@@ -1,5 +1,5 @@
 import { api, createRequest, KEPT_OFFLINE, pagedList } from './api';
-import { addToCommentCount } from './posts';
+import { addToCommentCount } from './listedItems';
 
 /** Shows a comment that was just added or deleted in its loaded list and in the counts. */
 const showChange = (dispatch, comment, { isAdded }) => {

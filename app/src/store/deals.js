@@ -1,4 +1,4 @@
-import { api, KEPT_OFFLINE, pagedList } from './api';
+import { api, KEPT_OFFLINE, pagedList, showsAnswerIn } from './api';
 
 const RECENT_DEALS = 3;
 
@@ -6,17 +6,7 @@ const RECENT_DEALS = 3;
 const dealStep = query => ({
   query,
   invalidatesTags: ['Deal', 'Order', 'Profile'],
-  onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      ({ data }) =>
-        dispatch(
-          api.util.upsertQueryEntries([
-            { endpointName: 'deal', arg: data.id, value: data },
-          ]),
-        ),
-      // The button that asked shows the failure.
-      () => {},
-    ),
+  onQueryStarted: showsAnswerIn('deal'),
 });
 
 export const {

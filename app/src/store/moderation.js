@@ -31,6 +31,15 @@ const REQUESTS = {
   }),
 };
 
+// The queue takes seconds to reload over 3G, during which an answered entry could be answered again.
+const dropFromQueue = ({ id, type }) =>
+  api.util.updateQueryData('adminQueue', undefined, ({ pages }) => {
+    for (const page of pages)
+      page.items = page.items.filter(
+        item => item.id !== id || item.type !== type,
+      );
+  });
+
 export const {
   useAdminHistoryInfiniteQuery,
   useAdminQueueInfiniteQuery,
@@ -53,6 +62,11 @@ export const {
     moderate: build.mutation({
       query: ({ action, entry }) => REQUESTS[action](entry),
       invalidatesTags: ['Admin', 'Order', 'Post', 'Comment', 'Profile'],
+      onQueryStarted: ({ entry }, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(
+          () => dispatch(dropFromQueue(entry)),
+          () => {},
+        ),
     }),
   }),
 });

@@ -1,6 +1,17 @@
-import { api, createRequest, KEPT_OFFLINE, pagedList } from './api';
+import {
+  api,
+  createRequest,
+  KEPT_OFFLINE,
+  pagedList,
+  showsAnswerIn,
+} from './api';
+import { useListedMeanwhile } from './listedItems';
 
-const change = query => ({ query, invalidatesTags: ['Order'] });
+const change = query => ({
+  query,
+  invalidatesTags: ['Order'],
+  onQueryStarted: showsAnswerIn('order'),
+});
 
 export const {
   useCloseOrderMutation,
@@ -49,3 +60,10 @@ export const {
     }),
   }),
 });
+
+/** An order to read. At first it may be a list's card, with no description, reference, phone or owner's record. */
+export const useOrder = orderId =>
+  useListedMeanwhile(useOrderQuery(orderId), {
+    targetType: 'order',
+    targetId: orderId,
+  });

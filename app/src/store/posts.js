@@ -1,5 +1,11 @@
-import { useSelector } from 'react-redux';
-import { api, createRequest, KEPT_OFFLINE, pagedList } from './api';
+import {
+  api,
+  createRequest,
+  KEPT_OFFLINE,
+  pagedList,
+  showsAnswerIn,
+} from './api';
+import { useListedMeanwhile } from './listedItems';
 
 export const FOLLOWED_NEWS = { type: 'Post', id: 'followed' };
 
@@ -27,6 +33,7 @@ const postsApi = api.injectEndpoints({
     createPost: build.mutation({
       query: createRequest('/posts'),
       invalidatesTags: (_post, error) => (error ? [] : ['Post']),
+      onQueryStarted: showsAnswerIn('post'),
     }),
     deletePost: build.mutation({
       query: ({ id }) => ({ url: `/posts/${id}`, method: 'DELETE' }),
@@ -43,39 +50,8 @@ export const {
   usePostsOfInfiniteQuery,
 } = postsApi;
 
-// Only the feed names its items' type; elsewhere an order is known by its kind.
-const typeOf = item => (item?.kind ? 'order' : item?.type);
-
-const findItem = (data, { targetType, targetId }) =>
-  (data?.pages?.flatMap(page => page.items) ?? [data]).find(
-    item => typeOf(item) === targetType && item.id === targetId,
-  );
-
-/** A post's query. Until it answers, the copy in a loaded list stands in, so a post opens at once and offline. */
-export const usePost = postId => {
-  const query = postsApi.usePostQuery(postId);
-  const target = { targetType: 'post', targetId: postId };
-  const list = useSelector(
-    state =>
-      !query.currentData &&
-      Object.values(state[api.reducerPath].queries).find(({ data }) =>
-        findItem(data, target),
-      ),
-  );
-  if (!list) return query;
-  const { data, fulfilledTimeStamp } = list;
-  return { ...query, currentData: findItem(data, target), fulfilledTimeStamp };
-};
-
-/** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
-export const addToCommentCount = (target, change) => (dispatch, getState) =>
-  api.util
-    .selectInvalidatedBy(getState(), ['Post', 'Order'])
-    .forEach(({ endpointName, originalArgs }) =>
-      dispatch(
-        api.util.updateQueryData(endpointName, originalArgs, data => {
-          const item = findItem(data, target);
-          if (item) item.commentCount += change;
-        }),
-      ),
-    );
+export const usePost = postId =>
+  useListedMeanwhile(postsApi.usePostQuery(postId), {
+    targetType: 'post',
+    targetId: postId,
+  });

@@ -6,6 +6,11 @@ import { useOrderQuery } from '../../store/orders';
 import OrderCard from '../market/OrderCard';
 import { useDealSubject } from './useDealTexts';
 
+const ORDER_STATUS_IN = {
+  requested: 'pending_completion',
+  confirmed: 'completed',
+};
+
 const DealOrder = ({ deal }) => {
   const { t } = useTranslation();
   const subject = useDealSubject(deal);
@@ -21,9 +26,16 @@ const DealOrder = ({ deal }) => {
         />
       </Card>
     );
+  // The order reloads a moment after each step of the deal, which already tells its status.
+  const status = ORDER_STATUS_IN[deal.status];
   return (
     <Loaded query={query}>
-      {order => <OrderCard order={order} showStatus />}
+      {order => (
+        <OrderCard
+          showStatus
+          order={status && query.isFetching ? { ...order, status } : order}
+        />
+      )}
     </Loaded>
   );
 };

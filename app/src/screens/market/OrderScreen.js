@@ -6,10 +6,11 @@ import Card from '../../components/Card';
 import Gallery from '../../components/Gallery';
 import Page from '../../components/Page';
 import PersonRow from '../../components/PersonRow';
+import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import { hasAnswer } from '../../components/Unloaded';
 import { useUser } from '../../hooks/useUser';
-import { useOrderQuery } from '../../store/orders';
+import { useOrder } from '../../store/orders';
 import OrderDeal from '../deals/OrderDeal';
 import Comments from '../home/Comments';
 import ContactButtons from './ContactButtons';
@@ -21,10 +22,11 @@ import OwnerActions from './OwnerActions';
 const OrderScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { orderId } = route.params;
-  const query = useOrderQuery(orderId);
+  const query = useOrder(orderId);
   const user = useUser();
   const loaded = hasAnswer(query) ? query.currentData : null;
   const isOwn = Boolean(user) && loaded?.ownerId === user.id;
+  const isOnlyCard = loaded?.description === undefined;
 
   const record = ({ completedCount, partners }) =>
     completedCount === 0
@@ -62,6 +64,7 @@ const OrderScreen = ({ route, navigation }) => {
           <OrderDeal order={order} />
           <Gallery photos={order.photos} />
           <OrderSummary order={order} />
+          {isOnlyCard && query.isFetching && <Spinner />}
           {Boolean(order.description) && (
             <Card title={t('market.order.description')}>
               <Text selectable>{order.description}</Text>
@@ -69,7 +72,10 @@ const OrderScreen = ({ route, navigation }) => {
           )}
           {isOwn && <OwnerActions order={order} />}
           <Card>
-            <PersonRow person={order.owner} subtitle={record(order.owner)} />
+            <PersonRow
+              person={order.owner}
+              subtitle={!isOnlyCard && record(order.owner)}
+            />
           </Card>
           <Comments
             targetType="order"

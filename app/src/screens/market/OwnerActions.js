@@ -62,7 +62,7 @@ const OwnerActions = ({ order: { id: orderId, status, contactPhone } }) => {
 
   return (
     <Card title={t('market.owner.title')}>
-      {allows(status, 'contact') && (
+      {allows(status, 'contact') && Boolean(contactPhone) && (
         <Note icon="call-outline">
           {t('market.owner.phone', { phone: formatPhone(contactPhone) })}
         </Note>

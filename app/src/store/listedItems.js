@@ -1,0 +1,39 @@
+// An order or a post as it stands in the lists that are already loaded.
+import { KINDS } from '@feria/domain/orderKinds';
+import { useSelector } from 'react-redux';
+import { api } from './api';
+
+// Only the feed names its items' type; elsewhere an order is known by its kind.
+const typeOf = item => (KINDS.includes(item?.kind) ? 'order' : item?.type);
+
+const findItem = (data, { targetType, targetId }) =>
+  (data?.pages?.flatMap(page => page.items) ?? [data]).find(
+    item => typeOf(item) === targetType && item.id === targetId,
+  );
+
+/** Until `query` answers, the copy in a loaded list stands in, so that its screen opens at once and offline. */
+export const useListedMeanwhile = (query, target) => {
+  const list = useSelector(
+    state =>
+      !query.currentData &&
+      Object.values(state[api.reducerPath].queries).find(({ data }) =>
+        findItem(data, target),
+      ),
+  );
+  if (!list) return query;
+  const { data, fulfilledTimeStamp } = list;
+  return { ...query, currentData: findItem(data, target), fulfilledTimeStamp };
+};
+
+/** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
+export const addToCommentCount = (target, change) => (dispatch, getState) =>
+  api.util
+    .selectInvalidatedBy(getState(), ['Post', 'Order'])
+    .forEach(({ endpointName, originalArgs }) =>
+      dispatch(
+        api.util.updateQueryData(endpointName, originalArgs, data => {
+          const item = findItem(data, target);
+          if (item) item.commentCount += change;
+        }),
+      ),
+    );
