@@ -1,4 +1,5 @@
 import { formatPhone } from '@feria/domain/phones';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -13,6 +14,7 @@ import { useContactOwnerMutation } from '../../store/orders';
 /** The number comes only from the contact call. Where nothing opens with it, it is shown. */
 const ContactButtons = ({ order }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const asUser = useAsUser();
   const [askForPhone, isAsking] = useAction(useContactOwnerMutation);
   const [lastWay, setLastWay] = useState(null);
@@ -29,7 +31,8 @@ const ContactButtons = ({ order }) => {
   const contact = async way => {
     setLastWay(way);
     const phone = (await askForPhone(order.id))?.data.phone;
-    if (!phone || (await ways[way](phone))) return;
+    // On a slow line she may have left by now, and a dialer over another screen would startle her.
+    if (!phone || !navigation.isFocused() || (await ways[way](phone))) return;
     showDialog({
       icon: 'call',
       title: formatPhone(phone),
