@@ -54,8 +54,8 @@ export const accountErrors = {
     en: `You tried ${ACCOUNT.passwordAttempts} wrong passwords. Wait ${ACCOUNT.attemptMinutes} minutes and try again.`,
   },
   too_many_sign_ups: {
-    es: `Desde tu red se pueden crear ${ACCOUNT.signUpsPerHour} cuentas por hora. Intenta más tarde.`,
-    en: `Your network can create ${ACCOUNT.signUpsPerHour} accounts an hour. Try again later.`,
+    es: `Ya se crearon ${ACCOUNT.signUpsPerHour} cuentas desde esta conexión en una hora. Intenta más tarde.`,
+    en: `${ACCOUNT.signUpsPerHour} accounts were created from this connection within an hour. Try again later.`,
   },
   already_press: {
     es: 'Ya tienes la insignia de prensa.',

@@ -2,8 +2,8 @@ import { DEALS } from '../deals.js';
 
 export const dealErrors = {
   not_a_candidate: {
-    es: 'Elige a otra persona que haya comentado este anuncio o te haya contactado por él, y que no haya rechazado el trato.',
-    en: 'Choose someone else who commented on this order or contacted you about it, and who has not declined the deal.',
+    es: 'Elige a alguien que comentó o te contactó, y que no haya rechazado el trato.',
+    en: 'Choose someone who commented or contacted you, and has not declined the deal.',
   },
   deal_not_pending: {
     es: 'Este trato ya no está esperando respuesta.',

@@ -24,7 +24,7 @@ export const orderErrors = {
     en: 'It must be more than 0.',
   },
   amount_too_many_decimals: {
-    es: 'Usa máximo 2 decimales.',
+    es: 'Usa como máximo 2 decimales.',
     en: 'Use at most 2 decimals.',
   },
   amount_ambiguous: {
@@ -33,11 +33,11 @@ export const orderErrors = {
   },
   price_too_large: {
     es: 'El máximo es $1.000.000.',
-    en: 'The most is $1,000,000.',
+    en: 'The maximum is $1,000,000.',
   },
   quantity_too_large: {
     es: 'El máximo es 100.000.000.',
-    en: 'The most is 100,000,000.',
+    en: 'The maximum is 100,000,000.',
   },
   pack_too_heavy: {
     es: 'Escribe el peso de uno solo, hasta 1.000 kg.',
@@ -48,8 +48,8 @@ export const orderErrors = {
     en: 'That unit does not fit this kind of order.',
   },
   two_packs: {
-    es: 'Pon el precio por el mismo envase de la cantidad, o por peso.',
-    en: 'Price it by the same pack as the quantity, or by weight.',
+    es: 'Usa la misma unidad que en la cantidad, o pon el precio por peso.',
+    en: 'Use the same unit as the quantity, or price it by weight.',
   },
   title_too_long: {
     es: 'El título puede tener hasta 100 caracteres.',
@@ -68,7 +68,7 @@ export const orderErrors = {
     en: 'Choose a date from the calendar.',
   },
   crop_not_listed: {
-    es: 'Elige un producto de la lista.',
+    es: 'Elige un cultivo de la lista.',
     en: 'Choose a crop from the list.',
   },
   province_unknown: {
@@ -88,7 +88,7 @@ export const orderErrors = {
     en: 'The kind of an order cannot change. Post a new one.',
   },
   order_changed: {
-    es: 'Este anuncio cambió de estado. Míralo de nuevo.',
+    es: 'Este anuncio acaba de cambiar. Míralo de nuevo.',
     en: 'The status of this order has changed. Look at it again.',
   },
   order_not_open: {

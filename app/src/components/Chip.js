@@ -25,11 +25,13 @@ const Chip = ({ label, icon, isChosen, role = 'radio', onPress }) => {
 const useStyles = themedStyles(colors => ({
   chip: {
     minHeight: TOUCH,
+    minWidth: TOUCH,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.divider,

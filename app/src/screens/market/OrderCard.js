@@ -1,3 +1,4 @@
+import { fold } from '@feria/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,7 @@ const OrderCard = ({ order, showStatus }) => {
               />
             )}
             {order.owner.isPress && <PressBadge />}
-            {Boolean(crop) && crop !== order.title && (
+            {!fold(order.title).includes(fold(crop)) && (
               <Text variant="caption" color="soft" style={styles.shrinks}>
                 {crop}
               </Text>
@@ -72,31 +73,33 @@ const OrderCard = ({ order, showStatus }) => {
       <Divider />
       <Row wrap spread>
         <Note icon="location-outline">{words.place(order)}</Note>
-        {showStatus ? (
-          order.status === 'open' && (
-            <Note icon="time-outline">{words.expiry(order)}</Note>
-          )
-        ) : (
-          <Row wrap style={styles.shrinks}>
-            {order.commentCount > 0 && (
-              <Note
-                icon="chatbubble-outline"
-                aria-label={t('market.comments', { count: order.commentCount })}
+        <Row wrap style={styles.shrinks}>
+          {showStatus ? (
+            order.status === 'open' && (
+              <Note icon="time-outline">{words.expiry(order)}</Note>
+            )
+          ) : (
+            <>
+              <Text
+                variant="caption"
+                color="soft"
+                numberOfLines={1}
+                style={styles.shrinks}
               >
-                {order.commentCount}
-              </Note>
-            )}
-            <Text
-              variant="caption"
-              color="soft"
-              numberOfLines={1}
-              style={styles.shrinks}
+                {order.owner.username}
+              </Text>
+              <TrustMark score={order.owner.trustScore} />
+            </>
+          )}
+          {order.commentCount > 0 && (
+            <Note
+              icon="chatbubble-outline"
+              aria-label={t('market.comments', { count: order.commentCount })}
             >
-              {order.owner.username}
-            </Text>
-            <TrustMark score={order.owner.trustScore} />
-          </Row>
-        )}
+              {order.commentCount}
+            </Note>
+          )}
+        </Row>
       </Row>
     </Card>
   );

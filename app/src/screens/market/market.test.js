@@ -57,7 +57,9 @@ describe('with orders', () => {
     await press('Cerca de mí');
     await screen.findByRole('button', { name: 'Ordenar: Más cercanos' });
     await screen.findByText('Ambato, Tungurahua · 97 km');
-    expect(screen.getAllByText(/ km$/)[0]).toHaveTextContent(/^Quevedo/);
+    expect(screen.getAllByText(/ (km|muy cerca)$/)[0]).toHaveTextContent(
+      'Quevedo, Los Ríos · muy cerca',
+    );
 
     await press('Ver el mapa');
     const layout = { nativeEvent: { layout: { width: 358, height: 500 } } };

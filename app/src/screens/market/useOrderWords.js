@@ -52,7 +52,8 @@ export const useOrderWords = () => {
     place: ({ canton, distanceKm }) =>
       dotted(
         placeName(canton),
-        distanceKm !== undefined && `${format.number(distanceKm)} km`,
+        distanceKm === 0 && t('market.veryNear'),
+        distanceKm > 0 && `${format.number(distanceKm)} km`,
       ),
     expiry: ({ status, expiresAt }) =>
       status === 'open' &&

@@ -2,7 +2,7 @@ export default {
   fields: {
     username: 'Username',
     usernameHint:
-      'How others will see you. {{minUsername}} to {{maxUsername}} letters or numbers, with no spaces: finca_elsol.',
+      'How others will see you. {{minUsername}} to {{maxUsername}} letters or numbers, with no spaces or accents. E.g. finca_elsol',
     email: 'Email',
     emailHint: 'You sign in with it. Nobody else sees it.',
     password: 'Password',
@@ -49,7 +49,7 @@ export default {
   },
   username: {
     title: 'Change username',
-    current: 'Yours is now {{username}}',
+    current: 'You are currently {{username}}',
     rule: 'You can change your username once every {{renameDays}} days. You keep your trust score and your orders.',
     wait: 'You changed it recently. You can change it again on {{date}}.',
     saved: 'Your username is {{username}}.',
@@ -70,7 +70,7 @@ export default {
     },
     comments: { title: 'Comments', text: 'On your orders and posts' },
     expiry: {
-      title: 'Expiry',
+      title: 'Expiring orders',
       text: 'When an order of yours expires or is about to',
     },
     prices: { title: 'Price alerts', text: 'For the crops you watch' },
@@ -91,8 +91,8 @@ export default {
     title: 'Use my location',
     why: 'To see orders nearby. It is approximate, and we do not store it.',
     denied:
-      "Feria has no permission. You can give it in your phone's settings, or choose your province in the Market.",
-    toWithdraw: "The permission is taken back in your phone's settings.",
+      "Feria does not have permission. You can give it in your phone's settings, or choose your province in the Market.",
+    toWithdraw: "You can withdraw the permission in your phone's settings.",
     openSettings: 'Open settings',
     noSettings:
       "We could not open them. Look for Feria's permissions on your phone or in your browser.",

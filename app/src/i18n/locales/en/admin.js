@@ -10,7 +10,7 @@ export default {
       scam: 'Looks like a scam',
       false: 'False details',
       abuse: 'Insults or threats',
-      spam: 'Advertising or repeated',
+      spam: 'Spam',
       other: 'Something else',
     },
     details: 'Tell us more',

@@ -12,7 +12,6 @@ export default {
   ok: 'Got it',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   retry: 'Try again',
   seeMore: 'See more',

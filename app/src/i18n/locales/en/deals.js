@@ -33,8 +33,8 @@ export default {
     },
     cancelled: {
       label: 'Request cancelled',
-      owner: 'Your order or the other account stopped being available.',
-      counterparty: 'The order stopped being available.',
+      owner: 'Your order or the other account is no longer available.',
+      counterparty: 'The order is no longer available.',
     },
   },
   before: 'Before {{date}}',
@@ -49,7 +49,7 @@ export default {
     'This deal will add no points: you two had one counted less than 30 days ago. They count again after {{date}}.',
   onOrder: {
     owner: 'Send a reminder or withdraw the request.',
-    counterparty: 'Your answer is missing. Tap to confirm or decline.',
+    counterparty: 'Waiting for your answer. Tap to confirm or decline.',
     confirmed: 'See what it did to your trust score.',
   },
   picker: {
@@ -111,7 +111,7 @@ export default {
   trust: {
     title: 'Trust',
     outOf: 'of {{max}}',
-    start: 'Start',
+    start: 'Starting points',
     deals_one: '{{count}} confirmed deal',
     deals_other: '{{count}} confirmed deals',
     partners_one: 'with {{count}} person',

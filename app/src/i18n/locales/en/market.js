@@ -52,13 +52,14 @@ export default {
     task: '/task',
   },
   toAgree: 'To be agreed',
-  total: 'total {{total}}',
+  total: 'total\u00a0{{total}}',
   packWeight: '{{unit}} of {{kg}} kg ({{pounds}} lb)',
   starts: 'from {{date}}',
   expiresIn_one: 'Expires in {{count}} day',
   expiresIn_other: 'Expires in {{count}} days',
   comments_one: '{{count}} comment',
   comments_other: '{{count}} comments',
+  veryNear: 'very near',
   province: 'Province',
   canton: 'Canton',
   seat: 'seat: {{seat}}',
@@ -78,7 +79,7 @@ export default {
     wholeProvince: 'The whole province',
     minimum: 'Minimum quantity',
     unit: 'Unit',
-    distance: 'Greatest distance',
+    distance: 'Maximum distance',
     anyDistance: 'Any',
     within: 'Within {{km}} km',
     show: 'Show orders',
@@ -128,7 +129,7 @@ export default {
     call: 'Call',
     greeting:
       'Hello, I saw your order “{{title}}” on Feria and I am interested. {{link}}',
-    number: 'This is the number of {{username}}.',
+    number: 'This is {{username}}’s number.',
   },
   owner: {
     title: 'Your order',
@@ -141,7 +142,7 @@ export default {
     delete: 'Delete',
     closeTitle: 'Close the order?',
     closeText:
-      'It will leave the marketplace. If you made a deal, use “Mark completed” to earn trust.',
+      'It will leave the Marketplace. If you made a deal, use “Mark completed” to earn trust.',
     deleteTitle: 'Delete the order?',
     deleteText:
       'It will be erased with its photos and comments. This cannot be undone.',

@@ -30,7 +30,7 @@ export default {
     },
     completion_expired: {
       title: 'A deal awaiting confirmation was cancelled',
-      title_withdrawn: '{{name}} withdrew the deal',
+      title_withdrawn: '{{name}} withdrew the deal request',
       title_timed_out: 'The deal with {{name}} expired unanswered',
       body: 'Your trust does not change.',
     },

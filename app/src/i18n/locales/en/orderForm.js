@@ -24,7 +24,7 @@ export default {
   price: 'Price',
   payRate: 'Pay',
   priceUnit: 'Per',
-  blankPrice: 'Left blank, it reads “To be agreed”.',
+  blankPrice: 'With no amount, it reads “To be agreed”.',
   wholePlot: 'The price is for the whole plot.',
   packWeight: 'Weight per {{unit}}',
   packUnit: 'Measured in',

@@ -2,7 +2,7 @@ export default {
   fields: {
     username: 'Nombre de usuario',
     usernameHint:
-      'Así te verán los demás. De {{minUsername}} a {{maxUsername}} letras o números, sin espacios: finca_elsol.',
+      'Así te verán los demás. De {{minUsername}} a {{maxUsername}} letras o números, sin espacios ni tildes. Ej.: finca_elsol',
     email: 'Correo',
     emailHint: 'Te sirve para entrar. Nadie más lo ve.',
     password: 'Contraseña',

@@ -10,7 +10,7 @@ export default {
       scam: 'Parece una estafa',
       false: 'Datos falsos',
       abuse: 'Insultos o amenazas',
-      spam: 'Publicidad o repetido',
+      spam: 'Publicidad molesta o repetida',
       other: 'Otro motivo',
     },
     details: 'Cuéntanos más',

@@ -12,7 +12,6 @@ export default {
   ok: 'Entendido',
   done: 'Listo',
   save: 'Guardar',
-  edit: 'Editar',
   delete: 'Eliminar',
   retry: 'Reintentar',
   seeMore: 'Ver más',

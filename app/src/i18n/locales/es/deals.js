@@ -113,7 +113,7 @@ export default {
   trust: {
     title: 'Confianza',
     outOf: 'de {{max}}',
-    start: 'Inicio',
+    start: 'Puntos de inicio',
     deals_one: '{{count}} trato confirmado',
     deals_other: '{{count}} tratos confirmados',
     partners_one: 'con {{count}} persona',

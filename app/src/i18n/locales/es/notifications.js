@@ -16,7 +16,7 @@ export default {
     like: { title: 'A {{name}} le gustó tu publicación', body: '' },
     follow: { title: '{{name}} empezó a seguirte', body: '' },
     completion_requested: {
-      title: '{{name}} dice que cerró un trato contigo',
+      title: '{{name}} dice que hizo un trato contigo',
       body: 'Entra para confirmarlo o rechazarlo.',
     },
     completion_confirmed: {
@@ -30,7 +30,7 @@ export default {
     },
     completion_expired: {
       title: 'Un trato por confirmar quedó cancelado',
-      title_withdrawn: '{{name}} retiró el trato',
+      title_withdrawn: '{{name}} retiró su solicitud de trato',
       title_timed_out: 'El trato con {{name}} venció sin respuesta',
       body: 'Tu confianza no cambia.',
     },

@@ -24,7 +24,7 @@ export default {
   price: 'Precio',
   payRate: 'Pago',
   priceUnit: 'Por cada',
-  blankPrice: 'Si lo dejas en blanco, saldrá «A convenir».',
+  blankPrice: 'Si no pones un valor, saldrá «A convenir».',
   wholePlot: 'El precio es por todo el terreno.',
   packWeight: 'Peso por {{unit}}',
   packUnit: 'Medido en',
