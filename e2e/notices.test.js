@@ -36,7 +36,7 @@ story(
     await luis.post(`/orders/${his.id}/completions`, {
       counterpartyId: rosa.id,
     });
-    await see(page, 'acopio_luis dice que cerró un trato contigo');
+    await see(page, 'acopio_luis dice que hizo un trato contigo');
     await see(page, 'Tu anuncio está por vencer');
     await see(page, '$150,00/quintal');
 
@@ -109,5 +109,34 @@ story(
     await press(page, 'Sí, mostrar');
     await see(page, 'Se volvió a mostrar');
     assert.deepEqual(await standing(), [200, 0]);
+  },
+);
+
+story(
+  'a comment opens at the comments, and a deal that she has seen leaves the bell',
+  async ({ server, open }) => {
+    const [rosa, luis] = await signUpAll(server, 'rosa', 'acopio_luis');
+    const order = await postOrder(rosa, {
+      description: 'Bien seco.\n'.repeat(20),
+    });
+    await commentOn(luis, 'order', order);
+    const his = await postOrder(luis);
+    await commentOn(rosa, 'order', his);
+    await luis.post(`/orders/${his.id}/completions`, {
+      counterpartyId: rosa.id,
+    });
+
+    const page = await open('panel', { user: rosa });
+    const markedRead = page.waitForResponse(/notifications\/\d+\/read/);
+    await press(page, /dice que hizo este trato/);
+    await markedRead;
+    await press(page, 'Volver');
+    await press(page, 'Avisos: 1 sin leer');
+    await press(page, /comentó tu anuncio/);
+    const comment = await page.getByText('¿Tiene transporte?').elementHandle();
+    await page.waitForFunction(
+      text => text.getBoundingClientRect().bottom < window.innerHeight,
+      comment,
+    );
   },
 );

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Header from '../../components/Header';
 import Page from '../../components/Page';
 import PersonRow from '../../components/PersonRow';
 import { useDealQuery } from '../../store/deals';
+import { useReadDealNews } from '../notifications/useReadDealNews';
 import DealActions from './DealActions';
 import DealOrder from './DealOrder';
 import DealStanding from './DealStanding';
@@ -16,6 +18,7 @@ const footerOf = deal => isWaiting(deal) && <DealActions deal={deal} />;
 const DealScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useDealQuery(route.params.completionId);
+  useReadDealNews(useIsFocused() && query.currentData?.id);
   return (
     <Page
       query={query}

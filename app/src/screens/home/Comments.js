@@ -1,3 +1,5 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -5,13 +7,17 @@ import Loaded from '../../components/Loaded';
 import MoreItems from '../../components/MoreItems';
 import Text from '../../components/Text';
 import { useItems } from '../../hooks/useItems';
+import { useReveal } from '../../hooks/useReveal';
 import { useUser } from '../../hooks/useUser';
 import { askToSignIn } from '../../navigation/signIn';
 import { useCommentsInfiniteQuery } from '../../store/comments';
 import CommentForm from './CommentForm';
 import CommentRow from './CommentRow';
 
-/** The conversation under an order or a post: the latest comments in the order they were written, then her field. */
+/**
+ * The conversation under an order or a post: the latest comments in the order they were written, then her field. A
+ * screen opened with `toComments` scrolls here.
+ */
 const Comments = ({ targetType, targetId, canComment }) => {
   const { t } = useTranslation();
   const user = useUser();
@@ -20,8 +26,15 @@ const Comments = ({ targetType, targetId, canComment }) => {
   const comments = [...useItems(query)].reverse();
   const count = query.currentData?.pages[0].total ?? 0;
 
+  const card = useRef(null);
+  const { reveal } = useReveal();
+  const isWanted = useRoute().params.toComments && count > 0;
+  useEffect(() => {
+    if (isWanted) reveal(card.current);
+  }, [isWanted, reveal]);
+
   return (
-    <Card title={t('community.comments.title', { count })}>
+    <Card ref={card} title={t('community.comments.title', { count })}>
       <Loaded query={query}>
         {() => (
           <>

@@ -21,7 +21,8 @@ const PostCard = ({ post }) => {
   const navigation = useNavigation();
   const cropName = useCrops().nameOf(post.cropId);
   const isHidden = post.status === 'hidden';
-  const open = () => navigation.push('Post', { postId: post.id });
+  const open = params =>
+    navigation.push('Post', { postId: post.id, ...params });
 
   const tags = [
     isHidden && {
@@ -44,7 +45,7 @@ const PostCard = ({ post }) => {
   return (
     <Card gap={6} style={styles.card}>
       <PersonRow person={post.author} subtitle={format.ago(post.createdAt)} />
-      <Touchable onPress={open} style={styles.body}>
+      <Touchable onPress={() => open()} style={styles.body}>
         <Text numberOfLines={5}>{post.text}</Text>
         {!isHidden && post.photos.length > 0 && (
           <Photo small url={post.photos[0]} style={styles.photo} />
@@ -66,7 +67,7 @@ const PostCard = ({ post }) => {
           kind="quiet"
           icon="chatbubble-outline"
           label={t('community.commentCount', { count: post.commentCount })}
-          onPress={open}
+          onPress={() => open({ toComments: true })}
         />
       </Row>
     </Card>

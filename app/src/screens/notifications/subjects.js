@@ -1,16 +1,18 @@
 import { NOTIFICATION_TYPES, subjectOf } from '@feria/domain/notifications';
 
+const spotOf = type => type === 'comment' && { toComments: true };
+
 /** For each kind of subject: its screen and params, and the loaded data that a notification about it outdates. */
 const SUBJECTS = {
   order: {
-    route: ({ refId }) => ['Order', { orderId: refId }],
+    route: ({ refId, type }) => ['Order', { orderId: refId, ...spotOf(type) }],
     tags: ({ refId: id }) => [
       { type: 'Order', id },
       { type: 'Comment', id },
     ],
   },
   post: {
-    route: ({ refId }) => ['Post', { postId: refId }],
+    route: ({ refId, type }) => ['Post', { postId: refId, ...spotOf(type) }],
     tags: ({ refId: id }) => [
       { type: 'Post', id },
       { type: 'Comment', id },
