@@ -52,7 +52,7 @@ export default {
     task: '/task',
   },
   toAgree: 'To be agreed',
-  total: 'total\u00a0{{total}}',
+  total: 'total {{total}}',
   packWeight: '{{unit}} of {{kg}} kg ({{pounds}} lb)',
   starts: 'from {{date}}',
   expiresIn_one: 'Expires in {{count}} day',

@@ -57,7 +57,7 @@ export default {
     task: '/obra',
   },
   toAgree: 'A convenir',
-  total: 'total\u00a0{{total}}',
+  total: 'total {{total}}',
   packWeight: '{{unit}} de {{kg}} kg ({{pounds}} lb)',
   starts: 'desde el {{date}}',
   expiresIn_one: 'Vence en {{count}} día',
