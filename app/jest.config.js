@@ -17,6 +17,7 @@ const project = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
   testMatch: ['<rootDir>/src/**/*.test.js'],
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.js$'] : [],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
 });

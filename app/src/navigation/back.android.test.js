@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Modal } from 'react-native';
 import { openApp, press } from '../testing/app';
 import { device } from '../testing/device';
 import { withServer } from '../testing/server';
@@ -18,7 +18,7 @@ const pressBack = () =>
 const heading = name => screen.queryByRole('heading', { name });
 const tab = name => screen.getByRole('tab', { name });
 
-(Platform.OS === 'android' ? describe : describe.skip)("Android's Back", () => {
+describe("Android's Back", () => {
   beforeEach(() => exitApp.mockClear());
 
   test('retraces screens and tabs, and only then leaves the app', async () => {
