@@ -47,10 +47,22 @@ const readRecords = (file, head) =>
     () => {},
   );
 
+const endsUnfinished = (last, previous) => {
+  const cell = last.cells.at(-1);
+  return (
+    /^\d+[.,]$/.test(cell) ||
+    (cell === '' && previous?.cells[last.cells.length - 1])
+  );
+};
+
 const refuseCutOff = (last, previous) => {
   if (previous?.cells.length > last.cells.length && !isNote(last.cells))
     throw new Error(
       `it is cut off: line ${last.line} ends after ${last.cells.length} of ${previous.cells.length} cells`,
+    );
+  if (endsUnfinished(last, previous))
+    throw new Error(
+      `it is cut off: line ${last.line} ends in an unfinished cell. If it is whole, end it with a line break`,
     );
 };
 

@@ -115,6 +115,8 @@ test('a file that cannot be read is refused with the cause', async () => {
     [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /save it as CSV UTF-8/],
     [CLEAN.slice(0, -9), /cut off: line 3 ends after 8 of 9 cells/],
     [`${CLEAN}\n2026,Enero,Los `, /cut off: line 5/],
+    [CLEAN.slice(0, -6), /cut off: line 3 ends in an unfinished cell/],
+    [CLEAN.slice(0, -4), /cut off: line 3 ends in an unfinished cell/],
     [`${CLEAN}2026,"Ene`, /cut off/],
     [xlsx.subarray(0, -40), /cut off, damaged/],
     [damaged, /cut off, damaged/],

@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import { readCsv } from './csv.js';
 import { readWorkbook } from './workbook.js';
 
-export const MAX_FILE_MB = 100;
+const MAX_FILE_MB = 100;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 
 const HEAD_BYTES = 16 * 1024;
