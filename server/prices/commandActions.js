@@ -2,6 +2,7 @@ import { remark, say } from '../platform/terminal.js';
 import { listHolds, releasePoint } from './import/holds.js';
 import { importFile } from './import/importFile.js';
 import { describeHold, describeImport } from './import/report.js';
+import { loadStarterPrices } from './startup.js';
 import { priceSources, syncSource } from './sync.js';
 
 /** Reports one import. A failure takes one line and the exit code, and does not stop the files after it. */
@@ -17,6 +18,7 @@ const reportOn = async (name, attempt) => {
 };
 
 export const importFiles = async (context, files, { dryRun }) => {
+  if (!dryRun) await loadStarterPrices(context);
   for (const file of files)
     await reportOn(file, onProgress =>
       importFile(context, file, { dryRun, onProgress }),
@@ -24,6 +26,7 @@ export const importFiles = async (context, files, { dryRun }) => {
 };
 
 export const syncSources = async context => {
+  await loadStarterPrices(context);
   for (const source of priceSources(context.config))
     await reportOn(source.name, onProgress =>
       syncSource(context, source, { onProgress }),

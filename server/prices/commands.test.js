@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FARM_GATE, withFile } from '../testing/prices.js';
+import { FARM_GATE, importPrices, withFile } from '../testing/prices.js';
 import { runFeria } from '../testing/processes.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -14,7 +14,11 @@ const MAIZE = `${FARM_GATE}
 `;
 
 const start = async t => {
-  const { guest, storage } = await startTestServer(t);
+  const { context, guest, storage } = await startTestServer(t);
+  // With any price in it, the database does not get the starter table.
+  await importPrices(context, [
+    { cropId: 'soya', month: '2025-01', price: 25 },
+  ]);
   return {
     feria: (...args) => runFeria(['prices', ...args], storage.env),
     priceInLoja: async () =>
@@ -64,4 +68,13 @@ test('a bad file gets one line, changes nothing, and does not stop the next', as
     assert.equal(stderr, `feria: ${file}.lost: there is no such file\n`);
   });
   assert.equal(await priceInLoja(), 15);
+});
+
+test('an import into a new database goes on top of the starter table', async t => {
+  const { guest, storage } = await startTestServer(t);
+  await withFile(MAIZE, file =>
+    runFeria(['prices', 'import', file], storage.env),
+  );
+  const { items } = (await guest.get('/crops')).body;
+  assert.ok(items.every(crop => crop.latestPrice > 0));
 });
