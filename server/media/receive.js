@@ -15,9 +15,23 @@ const LIMITS = {
 const wrongType = () => new ApiError(415, 'photo_type');
 const tooLarge = () => new ApiError(413, 'photo_too_large');
 
-// The parser's errors carry no status. All but the disk's come from a broken form or a dropped connection.
-const refuseBrokenForm = error => {
-  throw error.syscall ? error : invalid({ file: 'invalid' });
+// The parser's errors carry no status, and it logs each of them. All but the disk's come from a broken form or a
+// dropped connection, which is no news for the operator: that request's log stays silent.
+const saveQuietly = async request => {
+  const { log } = request;
+  request.log = log.child({}, { level: 'silent' });
+  try {
+    const saved = await request.saveRequestFiles({
+      limits: LIMITS,
+      throwFileSizeLimit: false,
+    });
+    request.log = log;
+    return saved;
+  } catch (error) {
+    if (!error.syscall) throw invalid({ file: 'invalid' });
+    request.log = log;
+    throw error;
+  }
 };
 
 const signatureOf = async file => {
@@ -34,9 +48,7 @@ export const receiveFile = async request => {
   if (request.headers['content-length'] > PHOTO.maxBytes + FORM_OVERHEAD_BYTES)
     throw tooLarge();
   // The parser's own size error can be missed, leaving a file cut short. `truncated` is always right.
-  const { files } = await request
-    .saveRequestFiles({ limits: LIMITS, throwFileSizeLimit: false })
-    .catch(refuseBrokenForm);
+  const { files } = await saveQuietly(request);
   const part = files.find(each => each.fieldname === 'file');
   if (!part) throw invalid({ file: 'required' });
   if (part.file.truncated) throw tooLarge();

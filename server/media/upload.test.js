@@ -172,3 +172,19 @@ test('a phone may keep a photo, and a proxy may not', async () => {
     assert.equal(missing.headers['cache-control'], 'no-store');
   }
 });
+
+test('an upload that breaks off is no error in the log', async t => {
+  const lines = [];
+  const own = await startTestServer(t, {
+    logTo: { write: line => lines.push(line) },
+    env: { LOG_LEVEL: 'error' },
+  });
+  const { status } = await (
+    await own.signUp('luis')
+  ).post(
+    '/media',
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nhalf',
+    { 'content-type': 'multipart/form-data; boundary=b' },
+  );
+  assert.deepEqual([status, lines], [400, []]);
+});
