@@ -1,6 +1,7 @@
 import { accountJobs } from './accounts/jobs.js';
 import { dealJobs } from './deals/jobs.js';
 import { mediaJobs } from './media/jobs.js';
+import { notificationJobs } from './notifications/jobs.js';
 import { orderJobs } from './orders/jobs.js';
 import { signalSweeper } from './platform/database/signalTable.js';
 import { sweepIdempotencyKeys } from './platform/idempotency.js';
@@ -13,6 +14,7 @@ export const JOBS = [
   ...orderJobs,
   ...accountJobs,
   ...mediaJobs,
+  ...notificationJobs,
   sweepCounters,
   sweepIdempotencyKeys,
   signalSweeper(),

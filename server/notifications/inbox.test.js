@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MOST_UNREAD } from '@feria/domain/notifications';
+import { DAY } from '@feria/domain/time';
 import { PASSWORD } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { notify, removeNotificationsAbout } from './notify.js';
@@ -100,4 +101,16 @@ test('what a leaving user did is neither listed nor counted', async t => {
   await tell();
   await luis.post('/me/deletion', { password: PASSWORD });
   assert.deepEqual(await inbox(), { items: [], next: null, unreadCount: 0 });
+});
+
+test('a read notification goes after 180 days, and an unread one stays', async t => {
+  const { server, ana, tellMany, inbox } = await setUp(t);
+  await tellMany(2);
+  await ana.post(`/notifications/${(await inbox()).items[0].id}/read`);
+  server.clock.advance(180 * DAY);
+  await server.runJobs();
+  assert.deepEqual(refs(await inbox()), ['2', '1']);
+  server.clock.advance(1);
+  await server.runJobs();
+  assert.deepEqual(refs(await inbox()), ['1']);
 });

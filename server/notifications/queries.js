@@ -53,3 +53,8 @@ export const markAllRead = (db, { userId, upTo }) =>
   db.run(sql`
     UPDATE notifications SET is_read = 1
     WHERE ${allOf([sql`user_id = ${userId} AND is_read = 0`, upTo && sql`id <= ${upTo}`])}`);
+
+export const deleteReadBefore = (db, instant) =>
+  db.run(
+    sql`DELETE FROM notifications WHERE is_read = 1 AND created_at < ${instant}`,
+  );

@@ -16,3 +16,4 @@ CREATE INDEX notifications_unread ON notifications (user_id, id) WHERE is_read =
 CREATE INDEX notifications_by_actor ON notifications (actor_id);
 CREATE INDEX notifications_by_subject ON notifications (subject);
 CREATE UNIQUE INDEX notifications_once ON notifications (user_id, type, dedupe_key) WHERE dedupe_key IS NOT NULL;
+CREATE INDEX notifications_read ON notifications (created_at) WHERE is_read = 1;
