@@ -33,7 +33,7 @@ export const formatPhone = phone =>
 
 const PHONE_MASK = '••••••••••';
 
-const GAP = `(?:${SPACER}|[/_*]){0,3}`;
+const GAP = `(?:${SPACER}|[/_*|·−\\ufe0f\\u20e3]){0,4}`;
 const digits = count => `(?:${GAP}\\d){${count}}`;
 
 const DAY_AND_MONTH = '(?:[0-2]?\\d|3[01])[-./ ](?:0?[1-9]|1[0-2])';
@@ -41,12 +41,14 @@ const WITH_DECIMALS = '\\d{1,2}[.,]\\d\\d';
 
 // These are matched first, and put back, so that no phone is seen in them.
 const LOOKALIKES = [
+  '20[2-9]\\d-[01]\\d-[0-3]\\d',
   `${DAY_AND_MONTH}(?:[-./ ]20[2-9]\\d|/[2-3]\\d(?!/))`,
   '\\$ ?9\\d\\d(?:[., ]\\d{3}){2}',
   `${WITH_DECIMALS}(?: -)? ${WITH_DECIMALS}(?![.,]\\d)`,
 ];
 
 const PHONE_FORMS = [
+  '09\\d[,:]\\d{3}[,:]\\d{4}',
   `\\(?(?:(?:\\+|00)${GAP})?593(?:${GAP}0)?${GAP}(?:9${digits(8)}|[2-7]${digits(7)})`,
   `(?:\\+ ?|00)[1-9]${digits('8,13')}`,
   `\\(?0${GAP}9${digits(8)}`,

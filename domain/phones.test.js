@@ -143,3 +143,17 @@ test('prices, quantities and dates stay', () => {
   ];
   for (const text of texts) assert.equal(maskPhones(text), text);
 });
+
+test('a phone is masked in keycaps or with odd marks, and an ISO date before figures stays', () => {
+  const keycaps = '0991234567'.replace(/\d/g, '$&\ufe0f\u20e3');
+  for (const text of [
+    keycaps,
+    '099,123,4567',
+    '099·123·4567',
+    '099−123−4567',
+    '099|123|4567',
+    '099    123    4567',
+  ])
+    assert.doesNotMatch(maskPhones(text), /\d/);
+  assert.equal(maskPhones('2027-01-09 1500 2000'), '2027-01-09 1500 2000');
+});
