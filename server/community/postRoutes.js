@@ -23,9 +23,9 @@ export const postRoutes = async (app, { context }) => {
       body: object(
         {
           text: string,
-          photos: { ...arrayOf(text(100)), default: [] },
+          photos: nullable(arrayOf(text(100))),
           cropId: nullable(text(100)),
-          isNews: { ...boolean, default: false },
+          isNews: nullable(boolean),
         },
         ['text'],
       ),

@@ -33,10 +33,11 @@ export const readPost = async ({ db, clock }, viewer, postId) =>
   });
 
 export const createPost = async (context, user, { key, ...post }) => {
-  const { text, photos, cropId, isNews } = post;
+  const { text, cropId } = post;
+  const [photos, isNews] = [post.photos ?? [], post.isNews ?? false];
   if (isNews && !user.isPress) throw forbidden('press_only');
   refuseInvalid({
-    ...validatePost(post),
+    ...validatePost({ text, photos }),
     ...(cropId && !cropById(cropId) && { cropId: 'crop_not_listed' }),
   });
   const author = { userId: user.id, now: context.clock.now() };

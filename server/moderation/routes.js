@@ -3,6 +3,7 @@ import {
   boolean,
   idParams,
   noContent,
+  nullable,
   object,
   oneOf,
   pageOf,
@@ -59,9 +60,10 @@ const reportRoutes = (app, context) => {
     schema: {
       summary: 'Uphold or dismiss a report, and optionally hide its item',
       params: idParams,
-      body: object({ outcome: oneOf(['upheld', 'dismissed']), hide: boolean }, [
-        'outcome',
-      ]),
+      body: object(
+        { outcome: oneOf(['upheld', 'dismissed']), hide: nullable(boolean) },
+        ['outcome'],
+      ),
       response: { 200: reportSchema },
     },
     handler: ({ user, params, body }) =>

@@ -4,6 +4,7 @@ import { LEVELS } from '@feria/domain/priceSeries';
 import {
   arrayOf,
   date,
+  id,
   integer,
   nullable,
   number,
@@ -88,6 +89,7 @@ export const historySchema = object({
 });
 
 export const watchSchema = object({
+  userId: id,
   cropId: string,
   alertPct: nullable(number),
   crop: cropSchema,

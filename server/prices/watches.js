@@ -11,6 +11,7 @@ export const listWatches = async ({ db }, userId) => {
   return (await watchesOfUser(db, userId))
     .filter(({ cropId }) => cropById(cropId))
     .map(({ cropId, alertPct, province }) => ({
+      userId,
       cropId,
       alertPct,
       crop: presentCrop(cropById(cropId), book.headlineOf(cropId, province)),

@@ -17,6 +17,7 @@ test('watching is safe to repeat, keeps the last percentage and is private', asy
     (await watchesOf(ana)).map(({ cropId, alertPct }) => [cropId, alertPct]),
     [['cacao-ccn51', 7.5]],
   );
+  assert.equal((await watchesOf(ana))[0].userId, ana.id);
   assert.deepEqual(await watchesOf(beto), []);
 
   assert.equal((await ana.delete(WATCH)).status, 204);
