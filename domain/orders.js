@@ -56,9 +56,9 @@ const READERS = {
   },
   price: ({ price }) => parseAmount(price, PRICE),
   payRate: ({ payRate }) => parseAmount(payRate, PRICE),
-  priceUnit: ({ kind, priceUnit }, { unit }) => {
+  priceUnit: ({ kind, priceUnit, unit: sentUnit }, { unit }) => {
     const { priceUnits } = ORDER_KINDS[kind];
-    const usual = priceUnits.includes(unit) ? unit : priceUnits[0];
+    const usual = priceUnits.includes(sentUnit) ? sentUnit : priceUnits[0];
     // An order states one pack weight, so it cannot count in boxes and charge by the sack.
     if (isPack(unit) && isPack(priceUnit) && unit !== priceUnit)
       return refuse('two_packs');

@@ -162,3 +162,12 @@ test('only an open order expires', () => {
     ['open', 'closed', 'pending_completion'],
   );
 });
+
+test('equipment sent with a unit and no price unit is priced per that unit', () => {
+  const { order } = readOrder({
+    kind: 'rent_equipment',
+    price: 80,
+    unit: 'day',
+  });
+  assert.deepEqual([order.unit, order.priceUnit], [null, 'day']);
+});

@@ -1,6 +1,6 @@
 import { round } from './format.js';
 
-export const ALERT_PCT = { min: 0.1, max: 1000 };
+const ALERT_PCT = { min: 0.1, max: 1000 };
 
 /** A watch with no percentage only shows on the Dashboard. */
 export const validateWatch = ({ alertPct = null }) =>

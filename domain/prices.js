@@ -4,7 +4,7 @@ import { DAY, ecuadorDate, toIso } from './time.js';
 export const RANGE_MONTHS = { '1M': 1, '6M': 6, '1Y': 12, '5Y': 60 };
 export const RANGES = Object.keys(RANGE_MONTHS);
 export const DEFAULT_RANGE = '1Y';
-export const FRESH_DAYS = 45;
+const FRESH_DAYS = 45;
 
 /** The change in percent from the previous price, or null when there is none. */
 export const changePct = (latest, previous) =>

@@ -1,6 +1,5 @@
 // What the `feria user` commands do. Each returns the line to print.
 import { randomInt } from 'node:crypto';
-import { canonical } from '@feria/domain/accounts';
 import { recountAllTrust } from '../deals/trust.js';
 import { setPassword } from './passwordChange.js';
 import { accountByUsername, updateAccount } from './queries.js';
@@ -16,7 +15,7 @@ const randomPassword = () =>
   ).join('');
 
 const accountNamed = async (db, username) => {
-  const account = await accountByUsername(db, canonical(username));
+  const account = await accountByUsername(db, username);
   if (!account) throw new Error(`there is no user named "${username}"`);
   return account;
 };

@@ -1,4 +1,3 @@
-import { canonical } from '@feria/domain/accounts';
 import { maskPhones } from '@feria/domain/phones';
 import { followSummary } from '../community/follows.js';
 import { trustBreakdown } from '../deals/trust.js';
@@ -7,7 +6,7 @@ import { presentProfile } from './present.js';
 import { accountByUsername } from './queries.js';
 
 export const readProfile = async ({ db, clock }, { username, viewerId }) => {
-  const account = found(await accountByUsername(db, canonical(username)));
+  const account = found(await accountByUsername(db, username));
   const now = clock.now();
   const [trust, follows] = await Promise.all([
     trustBreakdown(db, account.id, now),

@@ -1,3 +1,4 @@
+import { canonical } from '@feria/domain/accounts';
 import { assignments, insertion, sql } from '../platform/sql.js';
 
 export const accountById = (db, id) =>
@@ -8,7 +9,7 @@ export const accountByEmail = (db, email) =>
 
 export const accountByUsername = (db, username) =>
   db.get(sql`
-    SELECT * FROM users WHERE username = ${username} AND deletion_requested_at IS NULL`);
+    SELECT * FROM users WHERE username = ${canonical(username)} AND deletion_requested_at IS NULL`);
 
 /** Nothing when the username or the email is taken. */
 export const insertAccount = (tx, account) =>

@@ -1,4 +1,4 @@
-import { object, string } from '../platform/http/schemas.js';
+import { usernameParams } from '../platform/http/schemas.js';
 import { myAccountRoutes } from './myAccountRoutes.js';
 import { readProfile } from './profile.js';
 import { profileSchema } from './schemas.js';
@@ -12,7 +12,7 @@ export const accountRoutes = async (app, { context }) => {
     config: { access: 'guest' },
     schema: {
       summary: 'A public profile, with the working of its trust score',
-      params: object({ username: string }, ['username']),
+      params: usernameParams,
       response: { 200: profileSchema },
     },
     handler: ({ params, user }) =>

@@ -50,9 +50,7 @@ export const readFollowedNews = (context, viewer, query) =>
   readSources(context, [followedNews], { ...query, viewer });
 
 export const readPostsOf = async (context, viewer, { username, ...query }) => {
-  const author = found(
-    await accountByUsername(context.db, username.toLowerCase()),
-  );
+  const author = found(await accountByUsername(context.db, username));
   return readSources(context, [posts], {
     ...query,
     viewer,

@@ -5,9 +5,10 @@ import {
   pageOf,
   pageQuery,
   text,
+  usernameParams,
 } from '../platform/http/schemas.js';
 import { readFeed, readFollowedNews, readPostsOf } from './feed.js';
-import { feedItemSchema, postSchema, usernameParams } from './schemas.js';
+import { feedItemSchema, postSchema } from './schemas.js';
 
 export const feedRoutes = async (app, { context }) => {
   app.get('/feed', {

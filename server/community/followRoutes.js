@@ -1,6 +1,10 @@
-import { boolean, integer, object } from '../platform/http/schemas.js';
+import {
+  boolean,
+  integer,
+  object,
+  usernameParams,
+} from '../platform/http/schemas.js';
 import { setFollow } from './follows.js';
-import { usernameParams } from './schemas.js';
 
 export const followRoutes = async (app, { context }) => {
   const route = (summary, isFollowed) => ({

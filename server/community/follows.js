@@ -7,9 +7,7 @@ export { countFollows as followSummary };
 
 export const setFollow = ({ db, clock }, user, { username, isFollowed }) =>
   db.transaction(async tx => {
-    const { id: followeeId } = found(
-      await accountByUsername(tx, username.toLowerCase()),
-    );
+    const { id: followeeId } = found(await accountByUsername(tx, username));
     if (followeeId === user.id) throw new ApiError(400, 'follow_self');
     const pair = { followerId: user.id, followeeId };
     if (!isFollowed) {

@@ -10,7 +10,6 @@ import {
   object,
   oneOf,
   string,
-  text,
 } from '../platform/http/schemas.js';
 import { TARGET_TYPES } from './commentQueries.js';
 
@@ -40,8 +39,6 @@ export const feedItemSchema = {
   }),
   description: "An order's card or a post, as `type` says",
 };
-
-export const usernameParams = object({ username: text(100) }, ['username']);
 
 export const commentTarget = { targetType: oneOf(TARGET_TYPES), targetId: id };
 

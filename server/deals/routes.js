@@ -1,4 +1,3 @@
-import { canonical } from '@feria/domain/accounts';
 import { accountByUsername } from '../accounts/queries.js';
 import { found } from '../platform/errors.js';
 import {
@@ -8,7 +7,7 @@ import {
   object,
   pageOf,
   pageQuery,
-  string,
+  usernameParams,
 } from '../platform/http/schemas.js';
 import { readCandidates } from './candidates.js';
 import { readConfirmedDeals, readDeal, readOwnDeals } from './reading.js';
@@ -119,15 +118,13 @@ export const dealRoutes = async (app, { context }) => {
       schema: {
         summary:
           'List a user’s confirmed deals, latest first, with what each did to the score',
-        params: object({ username: string }, ['username']),
+        params: usernameParams,
         querystring: object(pageQuery),
         response: { 200: pageOf(publicDealSchema) },
       },
     },
     async ({ params, query }) => {
-      const user = found(
-        await accountByUsername(context.db, canonical(params.username)),
-      );
+      const user = found(await accountByUsername(context.db, params.username));
       return readConfirmedDeals(context, { ...query, userId: user.id });
     },
   );

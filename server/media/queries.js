@@ -1,7 +1,4 @@
-import { insertion, join, sql } from '../platform/sql.js';
-
-const onTarget = ({ targetType, targetId }) =>
-  sql`target_type = ${targetType} AND target_id = ${targetId}`;
+import { insertion, join, onTarget, sql } from '../platform/sql.js';
 
 export const insertPhoto = (db, photo) =>
   db.run(sql`INSERT INTO photos ${insertion(photo)}`);

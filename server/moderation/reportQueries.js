@@ -1,7 +1,4 @@
-import { insertion, sql } from '../platform/sql.js';
-
-const onTarget = ({ targetType, targetId }) =>
-  sql`target_type = ${targetType} AND target_id = ${targetId}`;
+import { insertion, onTarget, sql } from '../platform/sql.js';
 
 export const insertReport = (tx, report) =>
   tx.get(sql`INSERT INTO reports ${insertion(report)} RETURNING *`);

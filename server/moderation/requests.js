@@ -14,7 +14,7 @@ import { findApproval } from './queries.js';
 const profileOf = id => ({ targetType: 'user', targetId: id, authorId: id });
 
 const lockByUsername = async (tx, username) => {
-  const { id } = found(await accountByUsername(tx, username.toLowerCase()));
+  const { id } = found(await accountByUsername(tx, username));
   return found(await lockAccount(tx, id));
 };
 

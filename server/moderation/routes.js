@@ -10,6 +10,7 @@ import {
   pageQuery,
   string,
   text,
+  usernameParams,
 } from '../platform/http/schemas.js';
 import { setVisibility } from './hiding.js';
 import { readHistory } from './history.js';
@@ -25,7 +26,6 @@ import {
 import { resolveReport, reverseReport } from './verdicts.js';
 
 const config = { access: 'moderator' };
-const usernameParams = object({ username: text(100) }, ['username']);
 
 /** The options of a moderator's route that has no body and no answer. */
 const command = (summary, params, run) => ({

@@ -58,9 +58,7 @@ export const readOrdersOf = async (
   { owner, status, cursor, limit },
 ) => {
   const [before = Number.MAX_SAFE_INTEGER] = readCursor(cursor);
-  const { id: ownerId } = found(
-    await accountByUsername(context.db, owner.toLowerCase()),
-  );
+  const { id: ownerId } = found(await accountByUsername(context.db, owner));
   await timeOutRequests(context);
   const view = { viewer, now: context.clock.now() };
   const rows = await listCardsOf(context.db, {

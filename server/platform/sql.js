@@ -22,3 +22,7 @@ export const assignments = changes =>
       ([key, value]) => sql`${toColumn(key)} = ${value}`,
     ),
   );
+
+/** The rows that belong to one order, post, comment or user. */
+export const onTarget = ({ targetType, targetId }) =>
+  sql`target_type = ${targetType} AND target_id = ${targetId}`;

@@ -7,6 +7,7 @@ export const readTable = name =>
     columns: true,
     comment: '#',
     comment_no_infix: true,
+    relax_column_count_less: true,
   });
 
 export const splitList = text => text.split('|').filter(Boolean);

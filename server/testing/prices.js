@@ -20,7 +20,7 @@ export const withFile = async (content, work) => {
   }
 };
 
-export const importContent = (context, content, options) =>
+const importContent = (context, content, options) =>
   withFile(content, file => importFile(context, file, options));
 
 const typedRow = ({

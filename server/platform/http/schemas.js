@@ -29,6 +29,8 @@ export const object = (properties, required = []) => ({
 
 export const idParams = object({ id }, ['id']);
 
+export const usernameParams = object({ username: text(100) }, ['username']);
+
 export const pageQuery = {
   cursor: text(100),
   limit: { type: 'integer', minimum: 1, maximum: 50, default: 20 },

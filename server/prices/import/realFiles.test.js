@@ -39,6 +39,21 @@ describe("the publishers' own files", needsSharedFiles, () => {
       )
     ).body;
 
+  test('cane by the tonne is not priced from single stalks', async () => {
+    const [bulk, stalk] = [
+      await yearOf('cana-de-azucar', '14'),
+      await yearOf('cana-por-tallo', '14'),
+    ];
+    assert.deepEqual(
+      [bulk.unit, cents(bulk.points.at(-1).price)],
+      ['t', 31.83],
+    );
+    assert.deepEqual(
+      [stalk.unit, cents(stalk.points.at(-1).price)],
+      ['kg', 0.22],
+    );
+  });
+
   test('are read whole, and no two products share a series', () => {
     for (const { refused, unknown } of results)
       assert.deepEqual([refused.listed, unknown], [[], []]);

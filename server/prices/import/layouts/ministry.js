@@ -6,6 +6,8 @@ import { farmGateIn, NATIONWIDE, wholesaleAt } from '../places.js';
 import { findProduct } from '../products.js';
 import { columnLayout } from './columns.js';
 
+const PIECES = ['unidad', 'tallo'];
+
 /** The ministry's layouts differ only in their columns, and in how those give the place and the pack. */
 const ministryLayout = ({ placeOf, packCellsOf = row => row, ...layout }) =>
   columnLayout({
@@ -18,14 +20,16 @@ const ministryLayout = ({ placeOf, packCellsOf = row => row, ...layout }) =>
       // A dash is the ministry's way to say that there is no price; an empty cell is a slip.
       if (row.price !== '' && isMissing(row.price))
         return { skipped: 'noPrice' };
-      return {
-        cropIds: product.cropIds,
+      const entry = {
         publisher: 'mag',
         where: placeOf(row),
         date: dateOfMonth(readYear(row.year), readMonth(row.month), today),
         price: numbers.positive(row.price, 'price'),
         packed: readPack(packCellsOf(row), numbers),
       };
+      const isPiece = product.byThePiece && PIECES.includes(entry.packed.pack);
+      entry.cropIds = isPiece ? [product.byThePiece] : product.cropIds;
+      return entry;
     },
   });
 
