@@ -38,11 +38,14 @@ export const listCardsOf = (db, { ownerId, status, viewer, now, ...range }) =>
     range,
   );
 
+// Each length of list is a statement to prepare, so a list is filled up to the next ten with an id that no order has.
+const inTens = ids => [...ids, ...Array(9 - ((ids.length + 9) % 10)).fill(0)];
+
 /** Those of the orders that are still open, in no order. */
 export const listCardsById = async (db, ids, now) =>
   ids.length === 0
     ? []
-    : db.all(selectCards([sql`o.id IN (${join(ids)})`, openAt(now)]));
+    : db.all(selectCards([sql`o.id IN (${join(inTens(ids))})`, openAt(now)]));
 
 export const findOrderSeenBy = (db, { orderId, viewer }) =>
   db.get(

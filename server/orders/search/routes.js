@@ -3,6 +3,7 @@ import { object, pageOf } from '../../platform/http/schemas.js';
 import { cardSchema } from '../cards.js';
 import { readOrdersOf } from '../reading.js';
 import { FILTERS, listQuery, mapSchema } from '../schemas.js';
+import { createCardLoader } from './cardLoader.js';
 import { mapOrders } from './map.js';
 import { createOrderIndex } from './orderIndex.js';
 import { searchOrders } from './search.js';
@@ -17,6 +18,7 @@ const refuseIgnored = query => {
 
 export const searchRoutes = async (app, { context }) => {
   const index = createOrderIndex(context);
+  const loadCards = createCardLoader(context);
 
   // Loads while other routes already answer. If it fails, the first search tries again and reports why.
   let loading;
@@ -39,7 +41,7 @@ export const searchRoutes = async (app, { context }) => {
       refuseIgnored(query);
       return query.owner
         ? readOrdersOf(context, user, query)
-        : searchOrders({ db: context.db, index }, user, query);
+        : searchOrders({ index, loadCards }, user, query);
     },
   );
 

@@ -1,11 +1,10 @@
 import { wholeKm } from '@feria/domain/positions';
 import { readCursor, toPage } from '../../platform/paging.js';
-import { listCardsById } from '../cardQueries.js';
 import { presentCard } from '../cards.js';
 import { createScan } from './scan.js';
 import { SORTS } from './sorts.js';
 
-export const searchOrders = async ({ db, index }, viewer, query) => {
+export const searchOrders = async ({ index, loadCards }, viewer, query) => {
   const { find, cursor } = SORTS[query.sort];
   const after = readCursor(query.cursor, cursor.length);
   const { segments, sites, now } = await index.current();
@@ -20,12 +19,7 @@ export const searchOrders = async ({ db, index }, viewer, query) => {
     hit => cursor.map(key => hit[key]),
   );
 
-  const rows = await listCardsById(
-    db,
-    page.items.map(hit => hit.id),
-    now,
-  );
-  const rowById = new Map(rows.map(row => [Number(row.id), row]));
+  const rowById = await loadCards(page.items.map(hit => hit.id));
   const items = page.items
     // An order can close between the two reads.
     .filter(({ id }) => rowById.has(id))
