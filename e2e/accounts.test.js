@@ -59,7 +59,7 @@ story('a guest has language, theme, location and About', async ({ open }) => {
   await inspect(page, 'guest-settings');
   await press(page, 'Dark', 'radio');
   await press(page, 'Use my location', 'switch');
-  await see(page, 'Feria has no permission');
+  await see(page, 'Feria does not have permission');
   await page.reload();
   await page.getByRole('radio', { name: 'Dark', checked: true }).waitFor();
 });
