@@ -1,5 +1,5 @@
 import { PLACES_TABLE } from './placesTable.js';
-import { fold, squash } from './text.js';
+import { compareText, fold, squash } from './text.js';
 
 const ENTRIES = PLACES_TABLE.trim()
   .split('\n')
@@ -11,7 +11,7 @@ const ENTRIES = PLACES_TABLE.trim()
     const province = code.slice(0, 2);
     return { code, name, province, seat: seat || name, aliases, lat, lng };
   })
-  .sort((a, b) => (fold(a.name) < fold(b.name) ? -1 : 1));
+  .sort((a, b) => compareText(fold(a.name), fold(b.name)));
 
 /** `{ code, name }`, by name. */
 export const PROVINCES = ENTRIES.filter(entry => !entry.province);

@@ -1,4 +1,5 @@
 import { monthsBefore } from './prices.js';
+import { compareText } from './text.js';
 
 export const LEVELS = ['farm_gate', 'wholesale', 'world'];
 const MAX_MONTHS_BEHIND = 6;
@@ -11,8 +12,6 @@ const isNationwide = series => isEcuadorian(series) && !series.province;
 
 export const isLocal = (series, province) =>
   Boolean(province) && series.province === province;
-
-const compare = (a, b) => (a > b) - (a < b);
 
 /** The latest date among series, or an empty text, which sorts before every date. */
 export const freshestDate = allSeries =>
@@ -32,9 +31,9 @@ export const rankSeries = (allSeries, province) => {
       isLocal(b, province) - isLocal(a, province) ||
       LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) ||
       isNationwide(b) - isNationwide(a) ||
-      compare(b.latestDate, a.latestDate) ||
+      compareText(b.latestDate, a.latestDate) ||
       b.pointCount - a.pointCount ||
-      compare(a.id, b.id),
+      compareText(a.id, b.id),
   );
 };
 

@@ -10,5 +10,8 @@ export const fold = text =>
 /** Folded, without spaces, so that "Súper Chola" meets "superchola". */
 export const squash = text => fold(text).replace(/ /g, '');
 
+/** Orders texts such as ids and ISO dates, the same on every machine. */
+export const compareText = (a, b) => (a > b) - (a < b);
+
 /** Counts as people do: an emoji is one character, not two. */
 export const characterCount = text => Array.from(text).length;

@@ -33,6 +33,9 @@ export const toIso = ms => {
 /** The calendar day in mainland Ecuador at an instant, as YYYY-MM-DD. */
 export const ecuadorDate = ms => toIso(ms + ECUADOR_OFFSET).slice(0, 10);
 
+/** YYYY-MM: what makes two prices the same period, even if one was dated before the month ended. */
+export const monthOf = date => date.slice(0, 7);
+
 /** The next midnight in mainland Ecuador, when daily quotas start again. */
 export const endOfEcuadorDay = ms =>
   (Math.floor((ms + ECUADOR_OFFSET) / DAY) + 1) * DAY - ECUADOR_OFFSET;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { requestDeal } from '../server/testing/market.js';
 import { postOrder } from '../server/testing/orders.js';
 import { uploadPhoto } from '../server/testing/photos.js';
 import { inspect } from './support/inspect.js';
@@ -37,17 +38,9 @@ const fillStage = async server => {
     await postOrder(me),
     await postOrder(other),
   ];
-  const requestDeal = async (owner, buyer, { id }) => {
-    await buyer.post(`/orders/${id}/contact`);
-    return (
-      await owner.post(`/orders/${id}/completions`, {
-        counterpartyId: buyer.id,
-      })
-    ).body;
-  };
-  const confirmed = await requestDeal(me, other, done);
+  const confirmed = await requestDeal(me, other, done.id);
   await other.post(`/completions/${confirmed.id}/confirm`);
-  const pending = await requestDeal(other, me, waiting);
+  const pending = await requestDeal(other, me, waiting.id);
   const { body: post } = await other.post('/posts', {
     text: 'El cacao cerró la semana a la baja.',
     isNews: true,

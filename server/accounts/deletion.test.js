@@ -3,9 +3,11 @@ import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY } from '@feria/domain/time';
 import { recountAllTrust } from '../deals/trust.js';
-import { postOrder } from '../testing/orders.js';
 import { raw, sql } from '../platform/sql.js';
 import { PASSWORD } from '../testing/client.js';
+import { succeeded } from '../testing/deals.js';
+import { requestDeal } from '../testing/market.js';
+import { postOrder } from '../testing/orders.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { startTestServer } from '../testing/testServer.js';
 import { purgeAccount } from './deletion.js';
@@ -19,12 +21,6 @@ const ZOILA = {
 const NAME_OR_PHONE = /zoila|990000077/i;
 const hasTraces = text => NAME_OR_PHONE.test(text) || text.includes(ZOILA.id);
 
-const done = async call => {
-  const { status, body } = await call;
-  assert.ok(status < 300, JSON.stringify(body));
-  return body;
-};
-
 const onOrder = order => ({ targetType: 'order', targetId: order.id });
 
 const signInZoila = ({ guest }) =>
@@ -34,16 +30,8 @@ const signUpZoila = async server => {
   await server.signUp('zoila');
   await server.db.run(sql`DELETE FROM sessions`);
   await server.db.run(sql`UPDATE users SET id = ${ZOILA.id}`);
-  const { token } = await done(signInZoila(server));
+  const { token } = await succeeded(signInZoila(server));
   return { ...server.withToken(token), id: ZOILA.id };
-};
-
-const requestDeal = async (owner, other, changes) => {
-  const order = await postOrder(owner, changes);
-  await done(other.post(`/orders/${order.id}/contact`));
-  return done(
-    owner.post(`/orders/${order.id}/completions`, { counterpartyId: other.id }),
-  );
 };
 
 /** Zoila and Luis have used every feature on each other. */
@@ -60,58 +48,63 @@ const busyAccounts = async t => {
     photos: [photo],
   };
 
-  await done(zoila.patch('/me', { phone: ZOILA.phone, avatarUrl: photo }));
-  await done(zoila.post('/me/press-request'));
-  await done(zoila.put('/crops/cacao-ccn51/watch', { alertPct: 5 }));
-  await done(zoila.put('/users/luis/follow'));
-  await done(luis.put('/users/zoila/follow'));
+  await succeeded(zoila.patch('/me', { phone: ZOILA.phone, avatarUrl: photo }));
+  await succeeded(zoila.post('/me/press-request'));
+  await succeeded(zoila.put('/crops/cacao-ccn51/watch', { alertPct: 5 }));
+  await succeeded(zoila.put('/users/luis/follow'));
+  await succeeded(luis.put('/users/zoila/follow'));
 
-  const deal = await requestDeal(zoila, luis, hers);
-  await done(luis.post(`/completions/${deal.id}/confirm`));
-  const waiting = await requestDeal(luis, zoila);
+  const deal = await requestDeal(
+    zoila,
+    luis,
+    (await postOrder(zoila, hers)).id,
+  );
+  await succeeded(luis.post(`/completions/${deal.id}/confirm`));
+  const hisOrder = await postOrder(luis);
+  await requestDeal(luis, zoila, hisOrder.id);
   const order = await postOrder(zoila, hers);
-  const hisOrder = { id: waiting.orderId };
-  await done(
+  await succeeded(
     luis.post('/comments', { ...onOrder(order), text: '¿Precio, Zoila?' }),
   );
-  await done(
+  await succeeded(
     zoila.post('/comments', {
       ...onOrder(hisOrder),
       text: `Llama al ${ZOILA.phone}`,
     }),
   );
 
-  const post = await done(
+  const post = await succeeded(
     zoila.post(
       '/posts',
       { text: 'Soy Zoila', photos: [photo] },
       { 'idempotency-key': 'zoila-1' },
     ),
   );
-  const hisPost = await done(
+  const hisPost = await succeeded(
     luis.post('/posts', { text: 'Llueve en Quevedo' }),
   );
-  await done(luis.put(`/posts/${post.id}/like`));
-  await done(zoila.put(`/posts/${hisPost.id}/like`));
+  await succeeded(luis.put(`/posts/${post.id}/like`));
+  await succeeded(zoila.put(`/posts/${hisPost.id}/like`));
 
-  await done(
+  await succeeded(
     zoila.post('/reports', { ...onOrder(hisOrder), reason: 'Lo dice Zoila' }),
   );
-  const report = await done(
+  const report = await succeeded(
     luis.post('/reports', {
       targetType: 'user',
       targetId: zoila.id,
       reason: 'Zoila no contesta',
     }),
   );
-  await done(
+  await succeeded(
     moderator.post(`/admin/reports/${report.id}/resolve`, {
       outcome: 'upheld',
     }),
   );
-  await done(moderator.put('/admin/users/zoila/press'));
+  await succeeded(moderator.put('/admin/users/zoila/press'));
 
-  const leave = () => done(zoila.post('/me/deletion', { password: PASSWORD }));
+  const leave = () =>
+    succeeded(zoila.post('/me/deletion', { password: PASSWORD }));
   return {
     ...server,
     zoila,
@@ -159,7 +152,7 @@ test('a deletion needs the password, and a wrong one signs nobody out', async t 
 test('a deletion request hides the person at once and signs out every device', async t => {
   const world = await busyAccounts(t);
   const { luis, order, post, hisOrder } = world;
-  const tablet = world.withToken((await done(signInZoila(world))).token);
+  const tablet = world.withToken((await succeeded(signInZoila(world))).token);
   await world.leave();
 
   for (const device of [world.zoila, tablet])
@@ -184,13 +177,16 @@ test('a deletion request hides the person at once and signs out every device', a
     `/comments?targetType=order&targetId=${hisOrder.id}`,
   ])
     assert.doesNotMatch(
-      JSON.stringify(await done(luis.get(url))),
+      JSON.stringify(await succeeded(luis.get(url))),
       NAME_OR_PHONE,
       url,
     );
 
-  assert.equal((await done(luis.get(`/orders/${hisOrder.id}`))).status, 'open');
-  assert.equal((await done(luis.get('/users/luis'))).followerCount, 0);
+  assert.equal(
+    (await succeeded(luis.get(`/orders/${hisOrder.id}`))).status,
+    'open',
+  );
+  assert.equal((await succeeded(luis.get('/users/luis'))).followerCount, 0);
 });
 
 test('on day 14 nothing of the person is left in any table or in the photo folder', async t => {
@@ -211,14 +207,14 @@ test('on day 14 nothing of the person is left in any table or in the photo folde
 test("a purge keeps anonymous comments and the other party's deal, and the counts stay right", async t => {
   const world = await busyAccounts(t);
   const { luis, context, hisOrder, hisPost } = world;
-  assert.equal((await done(luis.get('/me'))).trustScore, 10 + 8 + 2);
+  assert.equal((await succeeded(luis.get('/me'))).trustScore, 10 + 8 + 2);
   await world.leave();
   await Promise.all([
     purgeAccount(context, ZOILA.id),
     purgeAccount(context, ZOILA.id),
   ]);
 
-  const comments = await done(
+  const comments = await succeeded(
     luis.get(`/comments?targetType=order&targetId=${hisOrder.id}`),
   );
   assert.deepEqual(
@@ -226,17 +222,20 @@ test("a purge keeps anonymous comments and the other party's deal, and the count
     [[null, 'Llama al ••••••••••']],
   );
   assert.equal(
-    (await done(luis.get(`/completions/${world.deal.id}`))).status,
+    (await succeeded(luis.get(`/completions/${world.deal.id}`))).status,
     'confirmed',
   );
-  assert.equal((await done(luis.get(`/posts/${hisPost.id}`))).likeCount, 0);
-  const { trust } = await done(luis.get('/users/luis'));
+  assert.equal(
+    (await succeeded(luis.get(`/posts/${hisPost.id}`))).likeCount,
+    0,
+  );
+  const { trust } = await succeeded(luis.get('/users/luis'));
   assert.deepEqual(
     [trust.score, trust.completedCount, trust.partners],
     [10 + 8, 1, 1],
   );
   assert.equal((await recountAllTrust(context)).corrected, 0);
-  await done(world.moderator.get('/admin/queue'));
+  await succeeded(world.moderator.get('/admin/queue'));
 });
 
 test('an account that did not ask is never purged', async t => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@feria/domain/time';
+import { statusesOf } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -95,8 +96,7 @@ test('of renames that race, by one user or to one name, one wins', async t => {
     [rename(rosa, 'uno'), rename(rosa, 'dos')],
     [rename(luis, 'tres'), rename(ana, 'tres')],
   ]) {
-    const statuses = (await Promise.all(race)).map(answer => answer.status);
-    assert.deepEqual(statuses.sort(), [200, 409]);
+    assert.deepEqual(statusesOf(await Promise.all(race)), [200, 409]);
   }
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@feria/domain/time';
 import { sql } from '../platform/sql.js';
-import { PASSWORD } from '../testing/client.js';
+import { PASSWORD, statusesOf } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const ROSA = {
@@ -13,7 +13,6 @@ const ROSA = {
 const WRONG = { ...ROSA, password: 'otra clave' };
 const BEHIND_PROXY = { env: { TRUST_PROXY: 'on' } };
 const from = address => ({ 'x-forwarded-for': address });
-const statusesOf = answers => answers.map(answer => answer.status).sort();
 
 test('registering signs in, lower-cases the names and grants nothing that was asked for', async t => {
   const { guest, withToken } = await startTestServer(t);

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@feria/domain/time';
 import { hideOrder } from '../orders/lifecycle.js';
+import { statusesOf } from '../testing/client.js';
 import { postOrder } from '../testing/orders.js';
 import {
   answer,
@@ -152,13 +153,12 @@ test('an order takes one of several requests made at once, and that one is confi
   const order = await postOrder(ana);
   await commentOn(beto, order);
   const fiveAtOnce = call => Promise.all(Array.from({ length: 5 }, call));
-  const statuses = replies => replies.map(reply => reply.status).sort();
 
   const requests = await fiveAtOnce(() => ask(ana, order, beto));
-  assert.deepEqual(statuses(requests), [201, 409, 409, 409, 409]);
+  assert.deepEqual(statusesOf(requests), [201, 409, 409, 409, 409]);
   const deal = requests.find(reply => reply.status === 201).body;
   assert.deepEqual(
-    statuses(await fiveAtOnce(() => answer(beto, deal, 'confirm'))),
+    statusesOf(await fiveAtOnce(() => answer(beto, deal, 'confirm'))),
     [200, 409, 409, 409, 409],
   );
   assert.deepEqual(await scoresOf(ana, beto), [18, 18]);

@@ -6,6 +6,7 @@ import { PHOTO } from '@feria/domain/photos';
 import { DAY } from '@feria/domain/time';
 import sharp from 'sharp';
 import { sql } from '../platform/sql.js';
+import { statusesOf } from '../testing/client.js';
 import { picture, sendFile, uploadPhoto } from '../testing/photos.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -149,7 +150,7 @@ test('the daily limit is exact when uploads arrive together, and ends at midnigh
     Array.from({ length: 8 }, () => sendFile(luis, bytes)),
   );
   assert.deepEqual(
-    answers.map(answer => answer.status).sort(),
+    statusesOf(answers),
     [201, 201, 201, 429, 429, 429, 429, 429],
   );
   server.clock.advance(DAY);

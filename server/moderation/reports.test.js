@@ -2,9 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { REPORT_LIMITS } from '@feria/domain/reports';
 import { sql } from '../platform/sql.js';
+import { statusesOf } from '../testing/client.js';
 import { startModeratedServer } from '../testing/reported.js';
-
-const statuses = answers => answers.map(answer => answer.status).sort();
 
 test('a report needs a reason and an item in sight that is not your own', async t => {
   const { ana, luis, moderator, post, report } = await startModeratedServer(t);
@@ -26,7 +25,7 @@ test('sending a report many times makes one, and the day has a limit', async t =
   const answers = await Promise.all(
     Array.from({ length: 6 }, () => report(luis, 'post', post.id)),
   );
-  assert.deepEqual(new Set(statuses(answers)), new Set([201]));
+  assert.deepEqual(new Set(statusesOf(answers)), new Set([201]));
   assert.equal((await queue()).length, 1);
 
   await server.db.run(
@@ -55,7 +54,7 @@ test('upholding costs the author once and closes the duplicates, and reversing g
     moderator.post(`/admin/reports/${id}/reverse`);
   assert.equal((await reverse(later)).status, 409);
   const reversals = await Promise.all([reverse(first), reverse(first)]);
-  assert.deepEqual([statuses(reversals), await penalties()], [[200, 409], 0]);
+  assert.deepEqual([statusesOf(reversals), await penalties()], [[200, 409], 0]);
 });
 
 test('dismissing costs nothing and leaves the other reports open', async t => {

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, HOUR } from '@feria/domain/time';
+import { statusesOf } from '../testing/client.js';
 import { uploadPhoto } from '../testing/photos.js';
 import { startMarket, titlesAt } from '../testing/market.js';
 import { CACAO_ORDER, postOrder } from '../testing/orders.js';
-
-const statusesOf = answers => answers.map(answer => answer.status).sort();
 
 test('acceptance check 3: an empty marketplace lists nothing', async t => {
   const { guest } = await startMarket(t);

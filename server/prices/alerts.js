@@ -1,4 +1,5 @@
 import { reachesAlert } from '@feria/domain/priceWatches';
+import { monthOf } from '@feria/domain/time';
 import { notify } from '../notifications/notify.js';
 import { CROPS } from './catalogue.js';
 import { openPriceBook } from './priceBook.js';
@@ -7,13 +8,10 @@ import { alertedMonths, alertWatches, markAlerted } from './watchQueries.js';
 // Small enough that orders are saved between one batch and the next.
 const BATCH = 200;
 
-// An unfinished month's point later moves to the month's end, and is still the same point.
-const monthOf = series => series.latestDate.slice(0, 7);
-
 const alertOf = (crop, series) => ({
   type: 'price_alert',
   refId: crop.id,
-  dedupeKey: `${series.id}:${monthOf(series)}`,
+  dedupeKey: `${series.id}:${monthOf(series.latestDate)}`,
   data: {
     nameEs: crop.nameEs,
     nameEn: crop.nameEn,
@@ -61,7 +59,8 @@ const newsAmong = (allSeries, alerted) => {
     .sort()
     .at(-1);
   return allSeries.filter(
-    series => monthOf(series) > (alerted.get(series.id) ?? cropMonth),
+    series =>
+      monthOf(series.latestDate) > (alerted.get(series.id) ?? cropMonth),
   );
 };
 
@@ -79,7 +78,7 @@ export const sendPriceAlerts = async context => {
   }
 
   const marks = CROPS.flatMap(crop => book.seriesOf(crop.id))
-    .map(series => ({ seriesId: series.id, month: monthOf(series) }))
+    .map(series => ({ seriesId: series.id, month: monthOf(series.latestDate) }))
     .filter(({ seriesId, month }) => month > (alerted.get(seriesId) ?? ''));
   if (marks.length === 0) return;
   await db.transaction(async tx => {

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { chooseHeadline } from '@feria/domain/priceSeries';
+import { compareText } from '@feria/domain/text';
 import { CROPS } from './catalogue.js';
 import { seriesId } from './import/places.js';
 import { loadAllSeries, loadPoints } from './store.js';
@@ -26,7 +27,7 @@ const pointsToKeep = (series, headline) => {
 /** Writes the table from a database that holds the publishers' full files. Returns its number of series. */
 export const writeStarterTable = async (db, file = STARTER_TABLE) => {
   const allSeries = await loadAllSeries(db);
-  allSeries.sort((a, b) => (a.id < b.id ? -1 : 1));
+  allSeries.sort((a, b) => compareText(a.id, b.id));
   const lines = [];
   for (const crop of CROPS) {
     const ofCrop = allSeries.filter(series => series.cropId === crop.id);

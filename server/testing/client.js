@@ -38,6 +38,9 @@ export const signUp = async (send, username) => {
   return { ...createClient(send, body.token), id: body.user.id, username };
 };
 
+/** The statuses of answers that raced each other, lowest first. */
+export const statusesOf = answers => answers.map(({ status }) => status).sort();
+
 const readBody = (type, bytes) =>
   type?.includes('json') && bytes.length > 0 ? JSON.parse(bytes) : bytes;
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { ask, succeeded } from './deals.js';
 import { startTestServer } from './testServer.js';
 
 /** The test server with two users, `rosa` and `luis`. */
@@ -27,10 +28,6 @@ export const titlesAt = async (client, query) =>
 
 /** The counterparty makes contact, and the owner marks the order completed with them. Returns the completion. */
 export const requestDeal = async (owner, counterparty, orderId) => {
-  await counterparty.post(`/orders/${orderId}/contact`);
-  return (
-    await owner.post(`/orders/${orderId}/completions`, {
-      counterpartyId: counterparty.id,
-    })
-  ).body;
+  await succeeded(counterparty.post(`/orders/${orderId}/contact`));
+  return succeeded(ask(owner, { id: orderId }, counterparty));
 };

@@ -1,6 +1,6 @@
+import { monthOf } from '@feria/domain/time';
 import { CROPS } from '../catalogue.js';
 import { revisePrices } from './editions.js';
-import { monthOf } from './periods.js';
 import { loadCrop } from './queries.js';
 import { settleCrop } from './settle.js';
 

@@ -1,4 +1,4 @@
-import { monthOf } from './periods.js';
+import { monthOf } from '@feria/domain/time';
 import { betterSpelling } from './places.js';
 import { packKey } from './settle.js';
 

@@ -1,4 +1,4 @@
-import { toIso } from '@feria/domain/time';
+import { monthOf, toIso } from '@feria/domain/time';
 import { keyOf, quote, refuse, remembering } from './cells.js';
 
 const FIRST_YEAR = 1900;
@@ -41,9 +41,6 @@ export const readYear = cell => {
   const year = yearNumber(cell);
   return year >= FIRST_YEAR ? year : refuse(`${quote(cell)} is not a year`);
 };
-
-/** YYYY-MM: what makes two figures the same period, even if one was dated before the month ended. */
-export const monthOf = date => date.slice(0, 7);
 
 /** The last day of a month, given as YYYY-MM. */
 export const endOfMonth = remembering(month =>

@@ -1,6 +1,6 @@
 import { formatMoney } from '@feria/domain/format';
+import { monthOf } from '@feria/domain/time';
 import { quote } from './cells.js';
-import { monthOf } from './periods.js';
 import { nearMatch } from './products.js';
 
 const SKIPPED = {

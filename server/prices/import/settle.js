@@ -1,12 +1,12 @@
+import { compareText } from '@feria/domain/text';
+import { monthOf } from '@feria/domain/time';
 import { PUBLISHERS, usdPerKg } from '../figures.js';
-import { endOfMonth, monthOf } from './periods.js';
+import { endOfMonth } from './periods.js';
 
 const HOLD_FACTOR = 3;
 const MIN_OTHER_PLACES = 2;
 
 export const packKey = ({ pack, packKg }) => `${pack} ${packKg}`;
-
-const compare = (a, b) => (a > b) - (a < b);
 
 /** Sorts a series' figures by month and shows, of each month's, the one in the pack that the series has most often. */
 const choosePacks = figures => {
@@ -16,10 +16,10 @@ const choosePacks = figures => {
   return figures
     .toSorted(
       (a, b) =>
-        compare(monthOf(a.date), monthOf(b.date)) ||
+        compareText(monthOf(a.date), monthOf(b.date)) ||
         uses.get(packKey(b)) - uses.get(packKey(a)) ||
         b.packKg - a.packKg ||
-        compare(a.pack, b.pack),
+        compareText(a.pack, b.pack),
     )
     .map(({ date, price, pack, packKg, isReleased }, at, sorted) => {
       const month = monthOf(date);
