@@ -39,6 +39,7 @@ test('a mobile is read however it was typed or pasted', () => {
     '+593 (0)90-000-0042',
     'Telf. 00593 900000042',
     '\u202a593900000042\u202c',
+    '＋５９３ ９００－０００－０４２',
   ];
   for (const typed of forms)
     assert.deepEqual(
@@ -93,6 +94,9 @@ test('a mobile is masked wherever it stands and however it is spaced', () => {
     'desde el 09-01-2027 ',
     'wa.me/',
     '$ 1.250 ',
+    'a 95 ',
+    'lote 9 ',
+    'son 900 ',
   );
   fc.assert(
     fc.property(
@@ -140,6 +144,10 @@ test('prices, quantities and dates stay', () => {
     'Cosecha 2026-2027, CCN-51, abono 10-30-10',
     '1.050.000 120 sacos, el 09/01/27 1500 más',
     'Horario 07.00 - 12.00 - 14.00',
+    'Novillos de 900 950 980 kg, o 912-934-987 Libras',
+    'Salieron 95 100 80 60 cajas y 950/875/800 qq',
+    'Ferias el 9 10 11 12 13 de marzo',
+    '① １００ quintales ② ２５００００ kg',
   ];
   for (const text of texts) assert.equal(maskPhones(text), text);
 });
@@ -156,4 +164,30 @@ test('a phone is masked in keycaps or with odd marks, and an ISO date before fig
   ])
     assert.doesNotMatch(maskPhones(text), /\d/);
   assert.equal(maskPhones('2027-01-09 1500 2000'), '2027-01-09 1500 2000');
+});
+
+test('a phone is masked in full-width, bold or circled digits', () => {
+  for (const phone of [
+    '０９９－１２３－４５６７',
+    '𝟎𝟗𝟗 𝟏𝟐𝟑 𝟒𝟓𝟔𝟕',
+    '⓪⑨⑨①②③④⑤⑥⑦',
+    '099１２３4567',
+  ])
+    assert.equal(maskPhones(`50 m² al ${phone}…`), '50 m² al ••••••••••…');
+});
+
+test('a mobile without its 0 is masked in each usual grouping, even before a unit', () => {
+  const phones = [
+    '99 123 45 67',
+    '991-23-45-67',
+    '99 123 4567',
+    '9 9123 4567',
+    '991 234 567',
+    '900950980',
+    '0900 950 980',
+    '+593 900 950 980',
+  ];
+  for (const phone of phones)
+    assert.equal(maskPhones(`Al ${phone} cajas`), 'Al •••••••••• cajas');
+  assert.equal(maskPhones('900 950 980 Cajabamba'), '•••••••••• Cajabamba');
 });
