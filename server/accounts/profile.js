@@ -1,5 +1,5 @@
 import { maskPhones } from '@feria/domain/phones';
-import { followSummary } from '../community/follows.js';
+import { countFollows } from '../community/followQueries.js';
 import { trustBreakdown } from '../deals/trust.js';
 import { found } from '../platform/errors.js';
 import { presentProfile } from './present.js';
@@ -10,7 +10,7 @@ export const readProfile = async ({ db, clock }, { username, viewerId }) => {
   const now = clock.now();
   const [trust, follows] = await Promise.all([
     trustBreakdown(db, account.id, now),
-    followSummary(db, { userId: account.id, viewerId }),
+    countFollows(db, { userId: account.id, viewerId }),
   ]);
   return {
     ...presentProfile(account, now),

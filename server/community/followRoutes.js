@@ -1,5 +1,6 @@
 import {
   boolean,
+  id,
   integer,
   object,
   usernameParams,
@@ -14,6 +15,8 @@ export const followRoutes = async (app, { context }) => {
       params: usernameParams,
       response: {
         200: object({
+          followerId: id,
+          followeeId: id,
           isFollowed: boolean,
           followerCount: integer,
           followingCount: integer,

@@ -3,8 +3,6 @@ import { notify } from '../notifications/notify.js';
 import { ApiError, found } from '../platform/errors.js';
 import { countFollows, deleteFollow, insertFollow } from './followQueries.js';
 
-export { countFollows as followSummary };
-
 export const setFollow = ({ db, clock }, user, { username, isFollowed }) =>
   db.transaction(async tx => {
     const { id: followeeId } = found(await accountByUsername(tx, username));
@@ -22,5 +20,9 @@ export const setFollow = ({ db, clock }, user, { username, isFollowed }) =>
         now: clock.now(),
       });
     }
-    return countFollows(tx, { userId: followeeId, viewerId: user.id });
+    const counts = await countFollows(tx, {
+      userId: followeeId,
+      viewerId: user.id,
+    });
+    return { ...pair, ...counts };
   });

@@ -12,6 +12,8 @@ test('following again and again counts once and notifies once', async t => {
   for (const method of ['put', 'put', 'delete', 'delete', 'put']) {
     const isFollowed = method === 'put';
     assert.deepEqual((await luis[method](FOLLOW_ROSA)).body, {
+      followerId: luis.id,
+      followeeId: rosa.id,
       isFollowed,
       followerCount: Number(isFollowed),
       followingCount: 0,

@@ -13,7 +13,7 @@ export const setLike = ({ db, clock }, user, { postId, isLiked }) =>
     const post = found(await lockVisiblePost(tx, postId));
     const like = { postId, userId: user.id };
     const changed = await (isLiked ? insertLike : deleteLike)(tx, like);
-    if (!changed) return { isLiked, likeCount: post.likeCount };
+    if (!changed) return { ...like, isLiked, likeCount: post.likeCount };
 
     const likeCount = post.likeCount + (isLiked ? 1 : -1);
     await setLikeCount(tx, { postId, likeCount });
@@ -28,5 +28,5 @@ export const setLike = ({ db, clock }, user, { postId, isLiked }) =>
         now: clock.now(),
       });
     }
-    return { isLiked, likeCount };
+    return { ...like, isLiked, likeCount };
   });

@@ -7,17 +7,23 @@ import { notificationsOf, publish, trustOf } from '../testing/community.js';
 const start = async t => {
   const server = await startTestServer(t);
   const [rosa, luis] = await Promise.all(['rosa', 'luis'].map(server.signUp));
-  const path = `/posts/${(await publish(rosa)).id}`;
-  return { server, rosa, luis, path, like: `${path}/like` };
+  const { id: postId } = await publish(rosa);
+  const path = `/posts/${postId}`;
+  return { server, rosa, luis, postId, path, like: `${path}/like` };
 };
 
 test('liking again and again counts once and notifies once', async t => {
-  const { server, rosa, luis, path, like } = await start(t);
+  const { server, rosa, luis, postId, path, like } = await start(t);
 
   for (const method of ['put', 'put', 'delete', 'delete', 'put']) {
     const isLiked = method === 'put';
     const { body } = await luis[method](like);
-    assert.deepEqual(body, { isLiked, likeCount: Number(isLiked) });
+    assert.deepEqual(body, {
+      userId: luis.id,
+      postId,
+      isLiked,
+      likeCount: Number(isLiked),
+    });
     assert.equal(await trustOf(rosa), isLiked ? 12 : 10);
   }
 

@@ -1,6 +1,7 @@
 import {
   arrayOf,
   boolean,
+  id,
   idParams,
   integer,
   noContent,
@@ -66,7 +67,14 @@ export const postRoutes = async (app, { context }) => {
     schema: {
       summary,
       params: idParams,
-      response: { 200: object({ isLiked: boolean, likeCount: integer }) },
+      response: {
+        200: object({
+          userId: id,
+          postId: id,
+          isLiked: boolean,
+          likeCount: integer,
+        }),
+      },
     },
     handler: ({ user, params }) =>
       setLike(context, user, { postId: params.id, isLiked }),

@@ -156,13 +156,15 @@ test('a crop with no price is listed, and has an empty history and no reference'
   assert.equal(await referenceFor(context, { cropId: 'maiz-duro' }), null);
 });
 
-test('an unknown crop, series, range or province is refused', async t => {
+test('an unknown crop, series, range or province is refused, and a blank one is not', async t => {
   const { guest } = await serverWith(t, [maize('2026-01', 15)]);
   const statuses = {
     '/crops/tractor/prices': 404,
     '/crops/maiz-duro/prices?series=none': 404,
     '/crops/maiz-duro/prices?range=2Y': 400,
     '/crops?province=99': 400,
+    '/crops?province=': 200,
+    '/crops/maiz-duro/prices?range=&series=&province=': 200,
   };
   for (const [url, status] of Object.entries(statuses))
     assert.equal((await guest.get(url)).status, status, url);

@@ -127,6 +127,13 @@ test('searching a small market', async t => {
     });
   });
 
+  await t.test('a blank field is no filter', () =>
+    finds({
+      'kind=&minKg=&lat=&lng=&radiusKm=&sort=&limit=&canton=1205': [3, 0],
+      'owner=rosa&q=&status=': [6, 5, 4, 3, 2, 1, 0],
+    }),
+  );
+
   await t.test('on the map', async () => {
     assert.deepEqual((await guest.get('/orders/map?province=12')).body, {
       total: 2,

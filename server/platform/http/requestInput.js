@@ -43,6 +43,9 @@ export const checkRequestInput = app => {
 
   app.addHook('preValidation', (request, _reply, done) => {
     if (request.routeOptions.schema?.body) request.body ??= {};
+    // A form sends its blank fields too, and means nothing by them.
+    const { query } = request;
+    for (const name in query) if (query[name] === '') delete query[name];
     done();
   });
 
