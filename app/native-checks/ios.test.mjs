@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { assertExists, captures, FONTS, inApp, read } from './project.mjs';
 
 const info = plist.parse(read('ios/Feria/Info.plist'));
+const scene = read('ios/Feria/SceneDelegate.swift');
 const projectText = read('ios/Feria.xcodeproj/project.pbxproj');
 const { objects } = parseProject(projectText);
 const ofKind = kind => Object.values(objects).filter(({ isa }) => isa === kind);
@@ -32,9 +33,31 @@ test('both platforms use one app id and one component name', () => {
       captures(read('android/app/build.gradle'), /applicationId "(.+)"/g),
     ),
   );
+  assert.deepEqual(captures(scene, /withModuleName: "(.+)"/g), [
+    JSON.parse(read('app.json')).name,
+  ]);
+});
+
+test('a scene makes the window, without which Xcode 27’s builds do not launch', () => {
+  const { UISceneConfigurations: roles } = info.UIApplicationSceneManifest;
+  const [name] = captures(scene, /class (\w+):.* UIWindowSceneDelegate/g);
+  assert.equal(
+    roles.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+    `$(PRODUCT_MODULE_NAME).${name}`,
+  );
+  assert.match(scene, /UIWindow\(windowScene:/);
   assert.deepEqual(
-    captures(read('ios/Feria/AppDelegate.swift'), /withModuleName: "(.+)"/g),
-    [JSON.parse(read('app.json')).name],
+    ofKind('PBXSourcesBuildPhase')[0].files.map(
+      id => objects[objects[id].fileRef].path,
+    ),
+    ['Feria/AppDelegate.swift', 'Feria/SceneDelegate.swift'],
+  );
+});
+
+test('the pods’ resource bundles are raised to an iOS that Xcode 27 builds for', () => {
+  assert.match(
+    read('ios/Podfile'),
+    /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
   );
 });
 
@@ -48,9 +71,12 @@ test('each permission is explained in Spanish, the default, and in English', () 
     const lines = read('ios', file).matchAll(/^"(\w+)" = "(.+)";$/gm);
     return Object.fromEntries([...lines].map(([, key, text]) => [key, text]));
   });
-  const keys = ['Camera', 'LocationWhenInUse', 'PhotoLibrary'].map(
-    what => `NS${what}UsageDescription`,
-  );
+  const keys = [
+    'Camera',
+    'LocationAlwaysAndWhenInUse',
+    'LocationWhenInUse',
+    'PhotoLibrary',
+  ].map(what => `NS${what}UsageDescription`);
   for (const texts of [info, es, en])
     assert.deepEqual(
       Object.keys(texts).filter(key => key.endsWith('UsageDescription')),
@@ -78,12 +104,10 @@ test('links lead out to WhatsApp and the dialer, and in from feria:// and the se
   });
   assert.match(read('ios/Podfile'), /'FERIA_LINK_HOST'\] = link_host/);
   assert.deepEqual(
-    captures(
-      read('ios/Feria/AppDelegate.swift'),
-      /RCTLinkingManager\.application\(\w+, (\w+):/g,
-    ),
+    captures(scene, /RCTLinkingManager\.application\([\w.]+, (\w+):/g),
     ['open', 'continue'],
   );
+  assert.match(scene, /launchOptions\[\.url\] = link/);
 });
 
 test('each font is bundled, and its PostScript name is the file name that Android goes by', () => {
