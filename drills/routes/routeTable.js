@@ -28,6 +28,8 @@ export const routeTable = ({ order, post, comment, deal, partner, ...scene }) =>
 
   return {
     'GET /health': [anyone()],
+    'GET /.well-known/assetlinks.json': [anyone()],
+    'GET /.well-known/apple-app-site-association': [anyone()],
 
     'POST /auth/register': [anyone(201), { body: { email, password: PASSWORD, username: 'nueva', roles: ['buyer'] } }],
     'POST /auth/login': [anyone(), { body: { email: 'carla@example.com', password: PASSWORD } }],

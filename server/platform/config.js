@@ -22,6 +22,12 @@ const readTrustProxy = text => {
   return Number.isInteger(hops) ? (_address, hop) => hop < hops : text;
 };
 
+const readCodes = (name, text = '', pattern, form) => {
+  const codes = text.toUpperCase().match(/[^,\s]+/g) ?? [];
+  if (codes.every(code => pattern.test(code))) return codes;
+  throw new Error(`${name} must be ${form}, not "${text}"`);
+};
+
 export const readConfig = (env = process.env) => {
   const dataDir = path.resolve(env.DATA_DIR || 'data');
   const defaultSync = env.NODE_ENV === 'production' ? 'daily' : 'off';
@@ -39,6 +45,8 @@ export const readConfig = (env = process.env) => {
     sipaUrl: (env.SIPA_URL || SIPA_URL).replace(/\/$/, ''),
     pinkSheetPageUrl: env.PINK_SHEET_PAGE_URL || PINK_SHEET_PAGE_URL,
     trustProxy: readTrustProxy(env.TRUST_PROXY || 'off'),
+    androidFingerprints: readCodes('ANDROID_CERT_SHA256', env.ANDROID_CERT_SHA256, /^[\dA-F]{2}(:[\dA-F]{2}){31}$/, '32 pairs of hexadecimal digits joined by colons'),
+    appleTeams: readCodes('APPLE_TEAM', env.APPLE_TEAM, /^[\dA-Z]{10}$/, '10 letters and digits'),
     logLevel: oneOf('LOG_LEVEL', env.LOG_LEVEL || 'warn', [
       'silent',
       'error',

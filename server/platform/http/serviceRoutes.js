@@ -1,8 +1,11 @@
 import { sql } from '../sql.js';
+import { appLinkRoutes } from './appLinks.js';
 import { object, string } from './schemas.js';
 
 /** The routes that describe the server itself. */
-export const serviceRoutes = async (app, { context: { db } }) => {
+export const serviceRoutes = async (app, { context }) => {
+  const { db } = context;
+  await app.register(appLinkRoutes, { context });
   app.get(
     '/health',
     {
