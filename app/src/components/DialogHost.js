@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, themedStyles } from '../theme';
 import Button from './Button';
@@ -8,9 +8,6 @@ import Column from './Column';
 import IconTile from './IconTile';
 import Overlay from './Overlay';
 import Text from './Text';
-
-// iOS refuses to present a dialog while the one before it is still fading out.
-const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 let present = null;
 
@@ -45,12 +42,7 @@ const DialogHost = () => {
   };
 
   return (
-    <Overlay
-      animationType={ANIMATION}
-      label={title}
-      onClose={() => answer(false)}
-      style={styles.overlay}
-    >
+    <Overlay label={title} onClose={() => answer(false)} style={styles.overlay}>
       <ScrollView
         style={[styles.dialog, { marginBottom: bottom + 24 }]}
         contentContainerStyle={styles.content}

@@ -2,34 +2,22 @@ import { useEffect } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme';
+import OverlayWindow from './OverlayWindow';
+import ToastHost from './ToastHost';
 
 /** Dims the screen under a sheet or a dialog. A tap outside, Android's Back and Escape all close it. */
-const Overlay = ({
-  label,
-  onClose,
-  animationType = 'fade',
-  style,
-  children,
-}) => {
+const Overlay = ({ label, onClose, style, children }) => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   // A keyboard that was open before would lie over the buttons: only one that opens later is made room for.
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animationType}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <OverlayWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
@@ -42,8 +30,9 @@ const Overlay = ({
           style={StyleSheet.absoluteFill}
         />
         {children}
+        <ToastHost />
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayWindow>
   );
 };
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnLeaving } from '../hooks/useCloseOnLeaving';
 import { SPACE, themedStyles } from '../theme';
 import IconButton from './IconButton';
 import Photo from './Photo';
@@ -15,6 +16,7 @@ const PhotoViewer = ({ photos, index, onIndex }) => {
   const count = photos.length;
   const label = t('common.photos.numbered', { number: index + 1, count });
   const close = () => onIndex(null);
+  useCloseOnLeaving(close);
   return (
     <Modal
       statusBarTranslucent

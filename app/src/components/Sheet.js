@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnLeaving } from '../hooks/useCloseOnLeaving';
 import { MAX_WIDTH, RADIUS, SPACE, themedStyles } from '../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -13,6 +14,7 @@ const Sheet = ({ title, onClose, footer, tall, children }) => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  useCloseOnLeaving(onClose);
   return (
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
       <View

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE, themedStyles } from '../theme';
+import { MAX_WIDTH, RADIUS, SPACE, themedStyles } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -15,15 +15,25 @@ const LIFT = 92;
 
 const readingTimeMs = text => 2500 + 45 * text.length;
 
-let present = null;
+// The app has a host, and so has each open sheet or dialog, which would hide the app's. The last is in front.
+const hosts = [];
+let current = null;
+let timer;
+
+const present = toast => {
+  current = toast;
+  if (!toast) clearTimeout(timer);
+  hosts.forEach(draw => draw(draw === hosts.at(-1) ? toast : null));
+};
 
 /** A short message that leaves by itself. `tone` is good, bad or plain. */
-export const showToast = (text, tone = 'plain') =>
-  present({
-    text,
-    tone,
-    keyboardHeight: Keyboard.isVisible() ? Keyboard.metrics().height : 0,
-  });
+export const showToast = (text, tone = 'plain') => {
+  const keyboardHeight = Keyboard.isVisible() ? Keyboard.metrics().height : 0;
+  present({ text, tone, keyboardHeight });
+  AccessibilityInfo.announceForAccessibility(text);
+  clearTimeout(timer);
+  timer = setTimeout(() => present(null), readingTimeMs(text));
+};
 
 const ToastHost = () => {
   const styles = useStyles();
@@ -31,12 +41,13 @@ const ToastHost = () => {
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
-    present = setToast;
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(null), readingTimeMs(toast.text));
-    return () => clearTimeout(timer);
-  }, [toast]);
+    hosts.push(setToast);
+    present(current);
+    return () => {
+      hosts.splice(hosts.indexOf(setToast), 1);
+      present(hosts.length > 0 ? current : null);
+    };
+  }, []);
 
   return (
     toast && (
@@ -56,8 +67,9 @@ const ToastHost = () => {
 const useStyles = themedStyles(colors => ({
   toast: {
     position: 'absolute',
-    left: SPACE.page,
-    right: SPACE.page,
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: MAX_WIDTH - 2 * SPACE.page,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
