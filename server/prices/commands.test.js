@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FARM_GATE, importPrices, withFile } from '../testing/prices.js';
+import {
+  FARM_GATE,
+  importPrices,
+  typedFile,
+  withFile,
+} from '../testing/prices.js';
 import { runFeria } from '../testing/processes.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -51,6 +56,21 @@ test('import reports each row, a running server sees the result, and a hold can 
   assert.equal((await feria(...command.split(' '))).code, 0);
   assert.equal(await priceInLoja(), 90);
   assert.equal((await feria('held')).stdout, 'No price is held.\n');
+});
+
+test('a market that Feria does not list is named in the report', async t => {
+  const { feria } = await start(t);
+  const price = { cropId: 'yuca', month: '2026-01', price: 9, province: '17' };
+  const content = typedFile(
+    ['Quito', 'Quitto'].map(market => ({ ...price, market })),
+  );
+  const { stdout } = await withFile(content, file =>
+    feria('import', '--dry-run', file),
+  );
+  assert.match(
+    stdout,
+    /2 added.*\n {2}new market, line 3: "Quitto"\..*\n {2}dry run/,
+  );
 });
 
 test('a bad file gets one line, changes nothing, and does not stop the next', async t => {

@@ -16,6 +16,16 @@ export const refuse = reason => {
   throw new Refusal(reason);
 };
 
+/** What `read` returns, or the Refusal that stopped it. */
+export const orRefusal = read => {
+  try {
+    return read();
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return refusal;
+    throw refusal;
+  }
+};
+
 /** A cell for a message: short, and with no control character that a terminal would obey. */
 export const quote = cell =>
   `"${String(cell)

@@ -9,6 +9,13 @@ const PROGRESS_ROWS = 50_000;
 const getOrAdd = (map, key, create) =>
   map.get(key) ?? map.set(key, create()).get(key);
 
+/** Counts the rows that have a name, and remembers the first. */
+const countName = (names, name, sheet, line) => {
+  if (!names.has(keyOf(name)) && names.size >= MAX_LISTED) return;
+  const first = () => ({ name, sheet, line, count: 0 });
+  getOrAdd(names, keyOf(name), first).count += 1;
+};
+
 /**
  * Reads a file into memory, with no use of the database. `crops` maps a crop's id to its series by id, each with the
  * `rows` that the file has for it; the rest tells what was left out.
@@ -17,7 +24,8 @@ export const collectPrices = async (file, { today, onProgress }) => {
   const crops = new Map();
   const refused = { count: 0, listed: [] };
   const unknown = new Map();
-  const skipped = { notCrop: 0, noPrice: 0, unknown: 0 };
+  const unlistedMarkets = new Map();
+  const skipped = { notCrop: 0, noPrice: 0, otherMeasure: 0, unknown: 0 };
   let entries = 0;
   let prices = 0;
 
@@ -41,7 +49,8 @@ export const collectPrices = async (file, { today, onProgress }) => {
   const addPrice = (entry, sheet, line) => {
     if (++prices > MAX_PRICES)
       throw new Error(`it has over ${MAX_PRICES} prices: split it by year`);
-    const { date, price, packed } = entry;
+    const { date, price, packed, where } = entry;
+    if (where.isUnlisted) countName(unlistedMarkets, where.place, sheet, line);
     const { pack, packKg } = packed;
     const row = { date, price, pack, packKg, sheet, line };
     for (const cropId of entry.cropIds) seriesFor(cropId, entry).rows.push(row);
@@ -49,9 +58,7 @@ export const collectPrices = async (file, { today, onProgress }) => {
 
   const addUnknown = (name, sheet, line) => {
     skipped.unknown += 1;
-    if (!unknown.has(keyOf(name)) && unknown.size >= MAX_LISTED) return;
-    const first = () => ({ name, sheet, line, count: 0 });
-    getOrAdd(unknown, keyOf(name), first).count += 1;
+    countName(unknown, name, sheet, line);
   };
 
   const addRefusal = ({ reason }, sheet, line) => {
@@ -68,5 +75,12 @@ export const collectPrices = async (file, { today, onProgress }) => {
   };
 
   const sheets = await readEntries(file, { today, onEntry });
-  return { crops, sheets, refused, skipped, unknown: [...unknown.values()] };
+  return {
+    crops,
+    sheets,
+    refused,
+    skipped,
+    unknown: [...unknown.values()],
+    unlistedMarkets: [...unlistedMarkets.values()],
+  };
 };

@@ -1,4 +1,4 @@
-import { isFilled, isNote, Refusal } from './cells.js';
+import { isFilled, isNote, orRefusal } from './cells.js';
 import { explainUnknown, recogniseHeader } from './layouts/index.js';
 import { createNumberReader } from './numbers.js';
 import { readRows } from './rows.js';
@@ -33,12 +33,8 @@ const createSheet = (name, today) => {
       return [];
     }
     if (isNote(cells) || isHeader(cells)) return [];
-    try {
-      return sheet.layout.read(cells, tools);
-    } catch (refusal) {
-      if (refusal instanceof Refusal) return [refusal];
-      throw refusal;
-    }
+    const entries = orRefusal(() => sheet.layout.read(cells, tools));
+    return Array.isArray(entries) ? entries : [entries];
   };
   return sheet;
 };

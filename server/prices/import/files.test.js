@@ -79,16 +79,27 @@ test('a workbook, and two files joined end to end, are read like the plain file'
   assert.deepEqual([[...new Set(prices)], unknown], [PRICES, []]);
 });
 
+const readTyped = (...prices) =>
+  readPrices([
+    'Año;Mes;Cultivo;Provincia;Mercado;Precio;Presentación',
+    ...prices.map((price, at) => `2026;${at + 1};soya;Loja;;${price};t`),
+  ]);
+
+test('a space or an apostrophe is a thousands mark only before three digits', async () => {
+  for (const typed of ['1 250,5', "$ 1'250.50", '1\u202f250,50 USD', "'1250.5"])
+    assert.match((await readTyped(typed)).prices[0], / 1250.5 tonelada/, typed);
+  for (const typed of ["18'50", '25 30'])
+    assert.equal(
+      (await readTyped(typed)).refused.listed[0].reason,
+      `the price "${typed}" is not a number`,
+    );
+});
+
 test('1.250 is refused unless the other numbers settle the decimal mark', async () => {
-  const read = (...prices) =>
-    readPrices([
-      'Año;Mes;Cultivo;Provincia;Mercado;Precio;Presentación',
-      ...prices.map((price, at) => `2026;${at + 1};soya;Loja;;${price};t`),
-    ]);
-  assert.match((await read('1.250', '900,5')).prices[0], / 1250 tonelada/);
-  assert.match((await read('1.250', '0.9')).prices[0], / 1.25 tonelada/);
+  assert.match((await readTyped('1.250', '900,5')).prices[0], / 1250 tonelada/);
+  assert.match((await readTyped('1.250', '0.9')).prices[0], / 1.25 tonelada/);
   for (const others of [['900'], ['900,5', '900.5']]) {
-    const { refused } = await read('1.250', ...others);
+    const { refused } = await readTyped('1.250', ...others);
     assert.match(refused.listed[0].reason, /"1.250" can be 1.25 or 1250/);
   }
 });

@@ -73,7 +73,12 @@ test('open data: the weight is in the pack, and a province is optional', async (
     'arroz-cascara.mag.farm_gate.ecuador 2020-01-31 30 saca 90.72',
     'soya.mag.farm_gate.ecuador 2020-01-31 25 quintal 45.36',
   ]);
-  assert.deepEqual(nationwide.skipped, { notCrop: 1, noPrice: 1, unknown: 0 });
+  assert.deepEqual(nationwide.skipped, {
+    notCrop: 1,
+    noPrice: 1,
+    otherMeasure: 0,
+    unknown: 0,
+  });
 
   const byProvince = await readPrices([
     `${header};DPA_PROVINCIA`,
@@ -109,7 +114,7 @@ test('Pink Sheet: mixed units and missing months, with no oils', async () => {
 test('FAOSTAT: only annual dollar prices of single crops', async () => {
   const row = (area, element, item, months = 'Annual value') =>
     `"PP","${area}","Producer Price (${element})","${item}","2021","${months}","900","A"`;
-  const { prices } = await readPrices([
+  const { prices, skipped } = await readPrices([
     'Domain Code,Area,Element,Item,Year,Months,Value,Flag',
     row('Peru', 'USD/tonne', 'Ginger, raw'),
     row('Peru', 'LCU/tonne', 'Asparagus'),
@@ -121,6 +126,7 @@ test('FAOSTAT: only annual dollar prices of single crops', async () => {
   assert.deepEqual(prices, [
     'jengibre.fao.farm_gate.peru 2021-12-31 900 tonelada 1000',
   ]);
+  assert.deepEqual([skipped.otherMeasure, skipped.noPrice], [2, 0]);
 });
 
 test('typed-in: by name or id, and a month under way is dated today', async () => {

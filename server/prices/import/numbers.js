@@ -2,7 +2,9 @@ import { quote, refuse } from './cells.js';
 
 const MAX_NUMBER = 1_000_000;
 const MISSING = /^(?:[-–—…]*|\.{2,}|n[./]?[ad]\.?|#n\/[ad]|s\/d|null|nan)$/i;
-const CURRENCY_AND_SPACES = /usd|us\$|\$|[\s'’]/gi;
+const CURRENCY = /usd|us\$|\$/gi;
+// A space or an apostrophe goes only where it can be a thousands mark, or 18'50 would be read as 1850.
+const PADDING = /^[\s']+|[\s'’](?=\d{3}(?!\d))/g;
 
 const NOTATIONS = [
   {
@@ -17,7 +19,7 @@ const NOTATIONS = [
   },
 ];
 
-const bare = text => text.replace(CURRENCY_AND_SPACES, '');
+const bare = text => text.replace(CURRENCY, '').replace(PADDING, '').trimEnd();
 
 const notationsOf = text => NOTATIONS.filter(each => each.pattern.test(text));
 

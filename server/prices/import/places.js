@@ -61,7 +61,7 @@ export const wholesaleAt = (marketCell, provinceCell) => {
       `${quote(marketCell)} is in ${provinceByCode(market.province).name}, not in ${quote(provinceCell)}`,
     );
   const place = market?.name ?? readName(marketCell, 'market');
-  return { level: 'wholesale', place, province };
+  return { level: 'wholesale', place, province, isUnlisted: !market };
 };
 
 export const farmGateOfCountry = cell => ({

@@ -7,6 +7,7 @@ const SKIPPED = {
   unknown: 'of unknown products',
   notCrop: 'of products outside the catalogue',
   noPrice: 'with no price',
+  otherMeasure: 'that are not an annual "Producer Price (USD/tonne)"',
   repeated: 'repeating a month and pack at no lower price',
 };
 
@@ -22,12 +23,17 @@ export const describeHold = ({ seriesId, point, previous, elsewhere }) => {
   );
 };
 
-const describeUnknown = ({ name, count, ...first }) => {
-  const match = nearMatch(name);
-  const rows = count > 1 ? ` (${count} rows)` : '';
+const describeName = ({ name, count, ...first }) =>
+  `${position(first)}: ${quote(name)}${count > 1 ? ` (${count} rows)` : ''}`;
+
+const describeUnknown = product => {
+  const match = nearMatch(product.name);
   const hint = match ? `. Did you mean ${quote(match)}?` : '';
-  return `unknown product, ${position(first)}: ${quote(name)}${rows}${hint}`;
+  return `unknown product, ${describeName(product)}${hint}`;
 };
+
+const describeMarket = market =>
+  `new market, ${describeName(market)}. It gets a series of its own, so check its spelling`;
 
 const describeSheet = ({ name, layout, problem }) =>
   `sheet ${quote(name)}: ${layout ?? `passed over, as ${problem}`}`;
@@ -49,6 +55,7 @@ export const describeImport = (name, result) => {
     ...refused.listed.map(row => `refused, ${position(row)}: ${row.reason}`),
     ...(unlisted > 0 ? [`refused: ${unlisted} more`] : []),
     ...unknown.map(describeUnknown),
+    ...result.unlistedMarkets.map(describeMarket),
     ...Object.keys(SKIPPED)
       .filter(why => skipped[why] > 0)
       .map(why => `skipped: ${skipped[why]} ${SKIPPED[why]}`),

@@ -25,8 +25,8 @@ export const faostat = columnLayout({
   },
   optional: ['months'],
   read: (row, { numbers, today }) => {
-    if (!isAnnualDollars(row) || isMissing(row.price))
-      return { skipped: 'noPrice' };
+    if (!isAnnualDollars(row)) return { skipped: 'otherMeasure' };
+    if (isMissing(row.price)) return { skipped: 'noPrice' };
     const product = findProduct('fao', row.item);
     if (!product) return { skipped: 'notCrop' };
     const where = farmGateOfCountry(row.country);

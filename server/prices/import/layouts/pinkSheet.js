@@ -1,4 +1,4 @@
-import { keyOf, quote, refuse, Refusal } from '../cells.js';
+import { keyOf, orRefusal, quote, refuse } from '../cells.js';
 import { isMissing } from '../numbers.js';
 import { KILOGRAM, TONNE } from '../packs.js';
 import { dateOfMonth, readMonth, readYear } from '../periods.js';
@@ -35,15 +35,12 @@ const rowReader = columns => (cells, tools) => {
   if (!year && !columns.some(({ at }) => /^\d/.test(cells[at]))) return [];
   if (!year) refuse('the row has no period such as 2026M04');
   const date = dateOfMonth(readYear(year), readMonth(month), tools.today);
-  return columns.map(column => {
-    try {
-      return readColumn(cells[column.at] ?? '', column, { ...tools, date });
-    } catch (refusal) {
-      // One bad cell must not cost the month's other commodities.
-      if (refusal instanceof Refusal) return refusal;
-      throw refusal;
-    }
-  });
+  // One bad cell must not cost the month's other commodities.
+  return columns.map(column =>
+    orRefusal(() =>
+      readColumn(cells[column.at] ?? '', column, { ...tools, date }),
+    ),
+  );
 };
 
 /** A month on each row and a commodity in each column. The header is the row of units, with the names above it. */
