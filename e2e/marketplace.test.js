@@ -117,7 +117,7 @@ story(
 
     await press(page, 'Cerrar anuncio');
     await inspect(page, 'order-close-dialog');
-    await press(page.getByRole('dialog'), 'Cerrar anuncio');
+    await press(page, 'Sí, cerrar');
     await press(page, 'Publicar de nuevo');
     await press(page, 'Publicar anuncio');
     await see(page, 'Vence en 60 días');

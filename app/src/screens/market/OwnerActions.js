@@ -9,35 +9,24 @@ import Note from '../../components/Note';
 import Row from '../../components/Row';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
-import {
-  useCloseOrderMutation,
-  useDeleteOrderMutation,
-} from '../../store/orders';
+import { useDeleteOrderMutation } from '../../store/orders';
+import { useCloseOrder } from './useCloseOrder';
 
 const OwnerActions = ({ order: { id: orderId, status, contactPhone } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [closeOrder, isClosing] = useAction(useCloseOrderMutation);
+  const close = useCloseOrder(orderId);
   const [deleteOrder, isDeleting] = useAction(useDeleteOrderMutation);
 
-  const confirm = (action, look) =>
-    showDialog({
-      title: t(`market.owner.${action}Title`),
-      text: t(`market.owner.${action}Text`),
-      confirmLabel: t(`market.owner.${action}`),
-      ...look,
-    });
-
-  const close = async () =>
-    (await confirm('close', { icon: 'lock-closed-outline' })) &&
-    closeOrder(orderId);
-
   const remove = async () => {
-    if (
-      !(await confirm('delete', { icon: 'trash-outline', tone: 'bad' })) ||
-      !(await deleteOrder(orderId))
-    )
-      return;
+    const isSure = await showDialog({
+      icon: 'trash-outline',
+      tone: 'bad',
+      title: t('market.owner.deleteTitle'),
+      text: t('market.owner.deleteText'),
+      confirmLabel: t('market.owner.delete'),
+    });
+    if (!isSure || !(await deleteOrder(orderId))) return;
     showToast(t('market.owner.deleted'), 'good');
     if (navigation.isFocused()) navigation.goBack();
   };
@@ -47,7 +36,7 @@ const OwnerActions = ({ order: { id: orderId, status, contactPhone } }) => {
       icon: 'create-outline',
       onPress: () => navigation.push('OrderEdit', { orderId }),
     },
-    close: { icon: 'lock-closed-outline', busy: isClosing, onPress: close },
+    close,
     repost: {
       icon: 'refresh',
       onPress: () => navigation.push('OrderForm', { copyOf: orderId }),

@@ -58,8 +58,6 @@ export default {
       'Choose the person and we will ask them to confirm. If they are not here, ask them to comment on your order.',
     commentedAt: 'Commented: {{when}}',
     contactedAt: 'Contacted you: {{when}}',
-    closeText: 'It will leave the Marketplace and add no trust.',
-    closeYes: 'Yes, close',
     nobody: 'There is nobody to choose',
     nobodyYet:
       'Nobody has commented on this order or contacted you through Feria. Ask the other person to comment on it. If you made the deal elsewhere you can close the order, but it adds no trust.',

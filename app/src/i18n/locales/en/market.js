@@ -142,7 +142,8 @@ export default {
     delete: 'Delete',
     closeTitle: 'Close the order?',
     closeText:
-      'It will leave the Marketplace. If you made a deal, use “Mark completed” to earn trust.',
+      'It will leave the Marketplace and add no trust: only a deal that is marked completed and confirmed does that.',
+    closeYes: 'Yes, close it',
     deleteTitle: 'Delete the order?',
     deleteText:
       'It will be erased with its photos and comments. This cannot be undone.',

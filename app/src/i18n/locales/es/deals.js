@@ -60,8 +60,6 @@ export default {
       'Elige a la persona y le pediremos que confirme. Si no aparece aquí, pídele que comente tu anuncio.',
     commentedAt: 'Comentó: {{when}}',
     contactedAt: 'Te contactó: {{when}}',
-    closeText: 'Dejará de salir en el Mercado y no sumará confianza.',
-    closeYes: 'Sí, cerrar',
     nobody: 'No hay a quién elegir',
     nobodyYet:
       'Nadie ha comentado este anuncio ni te ha contactado por Feria. Pídele a la otra persona que lo comente. Si el trato fue por fuera, puedes cerrar el anuncio, pero no suma confianza.',

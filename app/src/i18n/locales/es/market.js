@@ -150,7 +150,8 @@ export default {
     delete: 'Eliminar',
     closeTitle: '¿Cerrar el anuncio?',
     closeText:
-      'Dejará de salir en el Mercado. Si hiciste un trato, usa «Marcar completado» para sumar confianza.',
+      'Dejará de salir en el Mercado y no sumará confianza. Solo suman los tratos que marcas como completados y la otra persona confirma.',
+    closeYes: 'Sí, cerrar',
     deleteTitle: '¿Eliminar el anuncio?',
     deleteText: 'Se borrará con sus fotos y comentarios. No se puede deshacer.',
     deleted: 'Anuncio eliminado.',
