@@ -32,7 +32,7 @@ story(
         `trato/${deal.id}`,
       ]) {
         await page.goto(link);
-        await see(page, 'usuario eliminado');
+        await see(page, /^Usuario eliminado$/);
       }
     };
     await visitAll();

@@ -118,7 +118,7 @@ export default {
     },
     kept: {
       title: 'What stays',
-      text: 'Your comments, as "deleted user" and without phone numbers. Whoever completed a deal with you keeps their points.',
+      text: 'Your comments, as "Deleted user" and without phone numbers. Whoever completed a deal with you keeps their points.',
     },
     passwordHint: 'Enter it to confirm that it is you.',
     submit: 'Request deletion',

@@ -43,7 +43,7 @@ export default {
   crashTitle: 'Something went wrong',
   crashText: 'Your data and drafts are safe.',
   goHome: 'Go to Home',
-  deletedUser: 'deleted user',
+  deletedUser: 'Deleted user',
   press: 'Press',
   trustOf: 'Trust: {{score}} out of 100',
   ago: {

@@ -117,7 +117,7 @@ export default {
     },
     kept: {
       title: 'Lo que queda',
-      text: 'Tus comentarios, como «usuario eliminado» y sin teléfonos. Quien cerró un trato contigo conserva sus puntos.',
+      text: 'Tus comentarios, como «Usuario eliminado» y sin teléfonos. Quien cerró un trato contigo conserva sus puntos.',
     },
     passwordHint: 'Escríbela para confirmar que eres tú.',
     submit: 'Pedir la eliminación',

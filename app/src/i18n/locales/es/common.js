@@ -44,7 +44,7 @@ export default {
   crashTitle: 'Algo salió mal',
   crashText: 'Tus datos y borradores están a salvo.',
   goHome: 'Ir al inicio',
-  deletedUser: 'usuario eliminado',
+  deletedUser: 'Usuario eliminado',
   press: 'Prensa',
   trustOf: 'Confianza: {{score}} de 100',
   ago: {
