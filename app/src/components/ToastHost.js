@@ -21,18 +21,18 @@ let current = null;
 let timer;
 
 const present = toast => {
-  current = toast;
-  if (!toast) clearTimeout(timer);
-  hosts.forEach(draw => draw(draw === hosts.at(-1) ? toast : null));
+  current = hosts.length > 0 ? toast : null;
+  if (!current) clearTimeout(timer);
+  hosts.forEach(draw => draw(draw === hosts.at(-1) ? current : null));
 };
 
 /** A short message that leaves by itself. `tone` is good, bad or plain. */
 export const showToast = (text, tone = 'plain') => {
   const keyboardHeight = Keyboard.isVisible() ? Keyboard.metrics().height : 0;
-  present({ text, tone, keyboardHeight });
   AccessibilityInfo.announceForAccessibility(text);
   clearTimeout(timer);
   timer = setTimeout(() => present(null), readingTimeMs(text));
+  present({ text, tone, keyboardHeight });
 };
 
 const ToastHost = () => {
@@ -45,7 +45,7 @@ const ToastHost = () => {
     present(current);
     return () => {
       hosts.splice(hosts.indexOf(setToast), 1);
-      present(hosts.length > 0 ? current : null);
+      present(current);
     };
   }, []);
 
