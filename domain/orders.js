@@ -132,5 +132,3 @@ export const readOrder = input => {
   }
   return { order, errors };
 };
-
-export const validateOrder = input => readOrder(input).errors;

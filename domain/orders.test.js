@@ -3,7 +3,7 @@ import test from 'node:test';
 import fc from 'fast-check';
 import { errorText } from './errors/index.js';
 import { KINDS } from './orderKinds.js';
-import { readOrder, validateOrder } from './orders.js';
+import { readOrder } from './orders.js';
 import { actionsFor, statusAt } from './orderStates.js';
 
 const FORM = {
@@ -22,7 +22,7 @@ const read = changes => readOrder({ ...FORM, ...changes }).order;
 const pick = (order, ...keys) => keys.map(key => order[key]);
 
 test('a form is read as its writer meant it', () => {
-  assert.deepEqual(validateOrder(FORM), {});
+  assert.deepEqual(readOrder(FORM).errors, {});
   assert.deepEqual(
     pick(
       read(),
@@ -109,11 +109,11 @@ test('each wrong field gets its own error, with a text', () => {
     ],
   ];
   for (const [changes, errors] of cases) {
-    assert.deepEqual(validateOrder({ ...FORM, ...changes }), errors);
+    assert.deepEqual(readOrder({ ...FORM, ...changes }).errors, errors);
     for (const code of Object.values(errors))
       assert.notEqual(errorText(code, 'es'), errorText('invalid', 'es'));
   }
-  assert.deepEqual(validateOrder({ ...FORM, title: '🌽'.repeat(100) }), {});
+  assert.deepEqual(readOrder({ ...FORM, title: '🌽'.repeat(100) }).errors, {});
 });
 
 test('what the form accepts, the server accepts unchanged', () => {

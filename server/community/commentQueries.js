@@ -1,6 +1,6 @@
 import { personColumns } from '../accounts/people.js';
+import { seenBy } from '../accounts/viewer.js';
 import { allOf, insertion, sql } from '../platform/sql.js';
-import { seenBy } from './postQueries.js';
 
 const TARGETS = {
   order: { table: sql`orders`, authorId: sql`t.owner_id`, title: sql`t.title` },

@@ -1,8 +1,8 @@
 import { COMMENT_LIMITS, validateComment } from '@feria/domain/posts';
 import { toIso } from '@feria/domain/time';
 import { presentPerson } from '../accounts/people.js';
+import { textFor } from '../accounts/viewer.js';
 import { notify } from '../notifications/notify.js';
-import { textFor } from '../orders/cards.js';
 import { forbidden, found, refuseInvalid } from '../platform/errors.js';
 import { createOnce } from '../platform/idempotency.js';
 import { spendDaily } from '../platform/limits.js';

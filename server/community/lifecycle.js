@@ -11,8 +11,6 @@ import {
 } from './commentQueries.js';
 import { deleteLikesBy, deletePostRow, setPostStatus } from './postQueries.js';
 
-export { deleteCommentsOn as removeCommentsOn };
-
 const changePost =
   status =>
   async (tx, { postId }) => {

@@ -1,13 +1,6 @@
 import { personColumns } from '../accounts/people.js';
+import { seenBy } from '../accounts/viewer.js';
 import { allOf, insertion, sql } from '../platform/sql.js';
-
-/** Hidden things are seen by their author and by moderators. `status` and `authorId` are columns. */
-export const seenBy = (viewer, { status, authorId }) => {
-  if (viewer?.isAdmin) return null;
-  return viewer
-    ? sql`(${status} <> 'hidden' OR ${authorId} = ${viewer.id})`
-    : sql`${status} <> 'hidden'`;
-};
 
 export const postSeenBy = viewer =>
   seenBy(viewer, { status: sql`p.status`, authorId: sql`p.author_id` });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { KINDS } from '@feria/domain/orderKinds';
-import { validateOrder } from '@feria/domain/orders';
+import { readOrder } from '@feria/domain/orders';
 import { recountAllTrust } from '../deals/trust.js';
 import { ordersAt } from '../testing/market.js';
 import { PASSWORD } from '../testing/client.js';
@@ -30,7 +30,7 @@ test('the demo is a varied market that keeps every rule', async t => {
   for (const { id } of orders.slice(0, 50)) {
     const order = (await guest.get(`/orders/${id}`)).body;
     const { phone } = (await visitor.post(`/orders/${id}/contact`)).body;
-    assert.deepEqual(validateOrder({ ...order, contactPhone: phone }), {});
+    assert.deepEqual(readOrder({ ...order, contactPhone: phone }).errors, {});
     assert.match(
       `${order.owner.username} ${phone} ${order.description}`,
       /^demo_\S+ \+59390.*demostración/s,

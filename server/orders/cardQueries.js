@@ -1,3 +1,4 @@
+import { seenBy } from '../accounts/viewer.js';
 import { allOf, join, sql } from '../platform/sql.js';
 import { cardColumns } from './cards.js';
 
@@ -20,8 +21,8 @@ const inStatus = (status, now) => {
   return sql`(o.status = 'closed' OR (o.status = 'open' AND o.expires_at <= ${now}))`;
 };
 
-const seenBy = viewer =>
-  !viewer?.isAdmin && sql`(o.status <> 'hidden' OR o.owner_id = ${viewer?.id})`;
+const orderSeenBy = viewer =>
+  seenBy(viewer, { status: sql`o.status`, authorId: sql`o.owner_id` });
 
 /** Open orders from `fromId` down, of one crop or of all. */
 export const listOpenCards = (db, { cropId, now, ...range }) =>
@@ -32,7 +33,7 @@ export const listCardsOf = (db, { ownerId, status, viewer, now, ...range }) =>
     db,
     [
       sql`o.owner_id = ${ownerId}`,
-      seenBy(viewer),
+      orderSeenBy(viewer),
       status && inStatus(status, now),
     ],
     range,
@@ -50,7 +51,7 @@ export const listCardsById = async (db, ids, now) =>
 export const findOrderSeenBy = (db, { orderId, viewer }) =>
   db.get(
     selectCards(
-      [sql`o.id = ${orderId}`, seenBy(viewer)],
+      [sql`o.id = ${orderId}`, orderSeenBy(viewer)],
       sql`${cardColumns}, o.description, o.contact_phone`,
     ),
   );

@@ -2,13 +2,13 @@
 import { fromCents } from '@feria/domain/amounts';
 import { KINDS } from '@feria/domain/orderKinds';
 import { ORDER_STATUSES, statusAt } from '@feria/domain/orderStates';
-import { maskPhones } from '@feria/domain/phones';
 import { toIso } from '@feria/domain/time';
 import {
   personColumns,
   personSchema,
   presentPerson,
 } from '../accounts/people.js';
+import { textFor } from '../accounts/viewer.js';
 import {
   arrayOf,
   date,
@@ -30,8 +30,6 @@ export const cardColumns = sql`
   o.created_at, o.expires_at, ${personColumns}`;
 
 export const pinOf = ({ lat, lng }) => (lat === null ? null : { lat, lng });
-
-export const textFor = (viewer, text) => (viewer ? text : maskPhones(text));
 
 export const presentCard = (row, { viewer, now, distanceKm }) => ({
   id: row.id,

@@ -1,5 +1,5 @@
 // What other features do to orders, inside their own transactions. Each is safe to repeat.
-import { removeCommentsOn } from '../community/lifecycle.js';
+import { deleteCommentsOn } from '../community/commentQueries.js';
 import { expireLiveRequest } from '../deals/expiry.js';
 import { setPhotos, setPhotosHidden } from '../media/attachments.js';
 import { removeNotificationsAbout } from '../notifications/notify.js';
@@ -25,7 +25,7 @@ export const removeOrder = async (tx, { orderId, now }) => {
   if (!order) return;
   const target = asTarget(orderId);
   await expireLiveRequest(tx, { orderId, now });
-  await removeCommentsOn(tx, target);
+  await deleteCommentsOn(tx, target);
   await setPhotos(tx, { ...target, userId: order.ownerId, urls: [] });
   await removeNotificationsAbout(tx, target);
   await deleteOrderRow(tx, orderId);

@@ -1,5 +1,6 @@
 import { kgPer } from '@feria/domain/units';
 import { accountByUsername } from '../accounts/queries.js';
+import { textFor } from '../accounts/viewer.js';
 import { orderCompletion } from '../deals/reading.js';
 import { timeOutRequests } from '../deals/timeouts.js';
 import { trustBreakdown } from '../deals/trust.js';
@@ -8,7 +9,7 @@ import { readCursor, toPage } from '../platform/paging.js';
 import { precise } from '../prices/priceBook.js';
 import { referenceFor } from '../prices/reference.js';
 import { findOrderSeenBy, listCardsOf } from './cardQueries.js';
-import { presentCard, textFor } from './cards.js';
+import { presentCard } from './cards.js';
 
 /** The order as it stands now: a request past its deadline has reopened it, even if no job has run since. */
 export const findCurrentOrder = async (context, lookUp) => {

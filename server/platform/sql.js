@@ -1,6 +1,6 @@
-import sql, { bulk, empty, join, raw } from 'sql-template-tag';
+import sql, { bulk, join, raw } from 'sql-template-tag';
 
-export { bulk, empty, join, raw, sql };
+export { join, raw, sql };
 
 /** Joins the conditions that are present, so that optional filters read `value && sql\`…\``. */
 export const allOf = conditions => join(conditions.filter(Boolean), ' AND ');
