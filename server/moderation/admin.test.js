@@ -91,7 +91,7 @@ test('a hidden comment leaves its thread, and the record says who hid it and whe
   const thread = `/comments?targetType=post&targetId=${post.id}`;
   assert.deepEqual((await server.guest.get(thread)).body.items, []);
 
-  const [entry] = await history('username=LUIS');
+  const [entry] = await history('username=LUIS%20');
   assert.deepEqual(
     [entry.moderator.username, entry.createdAt, entry.canUndo],
     ['mod', toIso(server.clock.now()), true],

@@ -1,3 +1,4 @@
+import { canonical } from '@feria/domain/accounts';
 import { toIso } from '@feria/domain/time';
 import { readCursor, toPage } from '../platform/paging.js';
 import { readItem } from './items.js';
@@ -28,7 +29,7 @@ const describe = async (context, row) => {
 export const readHistory = async (context, { username, cursor, limit }) => {
   const [before = Number.MAX_SAFE_INTEGER] = readCursor(cursor);
   const rows = await listActions(context.db, {
-    username: username?.toLowerCase(),
+    username: username && canonical(username),
     before,
     limit: limit + 1,
   });

@@ -33,7 +33,9 @@ export const migrate = db =>
     const applied = (await tx.all(sql`SELECT name FROM migrations`)).map(
       row => row.name,
     );
-    const known = readdirSync(FOLDER).sort();
+    const known = readdirSync(FOLDER)
+      .filter(name => name.endsWith('.sql'))
+      .sort();
     if (applied.some(name => !known.includes(name))) {
       throw new Error(
         'This database was written by a newer Feria. Upgrade Feria to open it.',
