@@ -1,4 +1,5 @@
 import { api, KEPT_OFFLINE, pagedList, showsAnswerIn } from './api';
+import { useListedMeanwhile } from './listedItems';
 
 const RECENT_DEALS = 3;
 
@@ -9,14 +10,7 @@ const dealStep = query => ({
   onQueryStarted: showsAnswerIn('deal'),
 });
 
-export const {
-  useCandidatesInfiniteQuery,
-  useDealQuery,
-  useOwnDealsInfiniteQuery,
-  useConfirmedDealsInfiniteQuery,
-  useRequestDealMutation,
-  useAnswerDealMutation,
-} = api.injectEndpoints({
+const dealsApi = api.injectEndpoints({
   endpoints: build => ({
     candidates: build.infiniteQuery({
       ...pagedList(
@@ -56,3 +50,17 @@ export const {
     ),
   }),
 });
+
+export const {
+  useCandidatesInfiniteQuery,
+  useOwnDealsInfiniteQuery,
+  useConfirmedDealsInfiniteQuery,
+  useRequestDealMutation,
+  useAnswerDealMutation,
+} = dealsApi;
+
+export const useDeal = dealId =>
+  useListedMeanwhile(dealsApi.useDealQuery(dealId), {
+    targetType: 'deal',
+    targetId: dealId,
+  });

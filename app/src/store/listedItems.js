@@ -1,10 +1,13 @@
-// An order or a post as it stands in the lists that are already loaded.
+// An order, a post or one of her deals as it stands in the lists that are already loaded.
 import { KINDS } from '@feria/domain/orderKinds';
 import { useSelector } from 'react-redux';
 import { api } from './api';
 
-// Only the feed names its items' type; elsewhere an order is known by its kind.
-const typeOf = item => (KINDS.includes(item?.kind) ? 'order' : item?.type);
+// Only the feed names its items' type; elsewhere an order is known by its kind, and her own deal by its deadline.
+const typeOf = item => {
+  if (KINDS.includes(item?.kind)) return 'order';
+  return item?.answerBy ? 'deal' : item?.type;
+};
 
 const findItem = (data, { targetType, targetId }) =>
   (data?.pages?.flatMap(page => page.items) ?? [data]).find(

@@ -62,8 +62,8 @@ export const {
 });
 
 /** An order to read. At first it may be a list's card, with no description, reference, phone or owner's record. */
-export const useOrder = orderId =>
-  useListedMeanwhile(useOrderQuery(orderId), {
+export const useOrder = (orderId, options) =>
+  useListedMeanwhile(useOrderQuery(orderId, options), {
     targetType: 'order',
     targetId: orderId,
   });

@@ -46,7 +46,11 @@ const EditProfileScreen = () => {
     validate: validateProfile,
     onSubmit: async ({ photos, ...changes }) => {
       const { province } = await withPhotos(form, ([avatarUrl = null]) =>
-        editAccount({ ...changes, avatarUrl })
+        // Naming the photo reloads every list that may show it.
+        editAccount({
+          ...changes,
+          ...(avatarUrl !== user.avatarUrl && { avatarUrl }),
+        })
           .unwrap()
           .catch(withPhotoError),
       );

@@ -59,6 +59,16 @@ test('a wrong current password shows under its field, and she stays signed in', 
   expect(device.keychain).not.toEqual({});
 });
 
+test('her own profile shows her account, and her edit of it, without the profile loading', async () => {
+  device.fateOf = ({ path }) => path === '/users/nelly' && 'dropped';
+  await openApp({ link: 'perfil', user: await server.signUp('nelly') });
+  await see('10');
+  await press('Editar perfil');
+  await type('Nombre', 'Finca La Nelly');
+  await press('Guardar');
+  await see('Finca La Nelly');
+});
+
 test('a notification switch is stored in the account', async () => {
   const user = await server.signUp('elena');
   await openApp({ link: 'ajustes/avisos', user });

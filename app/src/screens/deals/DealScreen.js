@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Header from '../../components/Header';
 import Page from '../../components/Page';
 import PersonRow from '../../components/PersonRow';
-import { useDealQuery } from '../../store/deals';
+import { useDeal } from '../../store/deals';
 import { useReadDealNews } from '../notifications/useReadDealNews';
 import DealActions from './DealActions';
 import DealOrder from './DealOrder';
@@ -17,7 +17,7 @@ const footerOf = deal => isWaiting(deal) && <DealActions deal={deal} />;
 
 const DealScreen = ({ route }) => {
   const { t } = useTranslation();
-  const query = useDealQuery(route.params.completionId);
+  const query = useDeal(route.params.completionId);
   useReadDealNews(useIsFocused() && query.currentData?.id);
   return (
     <Page

@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import PointsLine from './PointsLine';
+import { useDealTexts } from './useDealTexts';
 
 const gainOf = ({ before, after }) => after - before;
 
@@ -20,6 +21,7 @@ const reasonFor = deal => {
 const ScoreEffect = ({ deal }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { name } = useDealTexts(deal);
   const line = (title, score) =>
     score && (
       <PointsLine
@@ -38,7 +40,7 @@ const ScoreEffect = ({ deal }) => {
         })}
       </Text>
       {line(t('deals.effect.you'), deal.score)}
-      {line(deal.partner?.username, deal.partnerScore)}
+      {line(name, deal.partnerScore)}
     </Card>
   );
 };

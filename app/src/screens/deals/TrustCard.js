@@ -1,13 +1,13 @@
 import { LIKED_POSTS_COUNTED, TRUST } from '@feria/domain/trust';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
+import Loaded from '../../components/Loaded';
 import Note from '../../components/Note';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { dotted } from '../../i18n/dotted';
 import PointsLine, { withSign } from './PointsLine';
-import TrustTips from './TrustTips';
 
 const linesOf = (trust, t) => {
   const uncounted = trust.completedCount - trust.countedDeals;
@@ -40,37 +40,40 @@ const linesOf = (trust, t) => {
   };
 };
 
-/** The score as its sum. Her own is followed by what would raise it. */
-const TrustCard = ({ profile: { trust }, isOwn }) => {
+/** The score, and under it its sum, which comes with the profile's `query`. */
+const TrustCard = ({ profile: { trustScore }, query }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'deals.trust' });
   return (
-    <>
-      <Card>
-        <Row wrap spread>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {t('title')}
+    <Card>
+      <Row wrap spread>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('title')}
+        </Text>
+        <Row accessible>
+          <Text variant="hero" color="accent">
+            {trustScore}
           </Text>
-          <Row accessible>
-            <Text variant="hero" color="accent">
-              {trust.score}
-            </Text>
-            <Text variant="caption" color="soft">
-              {t('outOf', TRUST)}
-            </Text>
-          </Row>
+          <Text variant="caption" color="soft">
+            {t('outOf', TRUST)}
+          </Text>
         </Row>
-        <ProgressBar label={t('title')} fraction={trust.score / TRUST.max} />
-        {Object.entries(linesOf(trust, t)).map(([term, line]) => (
-          <PointsLine key={term} {...line} points={trust.points[term]} />
-        ))}
-        {trust.sum !== trust.score && (
-          <Note icon="information-circle-outline">
-            {t('held', { sum: withSign(trust.sum) })}
-          </Note>
+      </Row>
+      <ProgressBar label={t('title')} fraction={trustScore / TRUST.max} />
+      <Loaded query={query}>
+        {({ trust }) => (
+          <>
+            {Object.entries(linesOf(trust, t)).map(([term, line]) => (
+              <PointsLine key={term} {...line} points={trust.points[term]} />
+            ))}
+            {trust.sum !== trust.score && (
+              <Note icon="information-circle-outline">
+                {t('held', { sum: withSign(trust.sum) })}
+              </Note>
+            )}
+          </>
         )}
-      </Card>
-      {isOwn && <TrustTips trust={trust} />}
-    </>
+      </Loaded>
+    </Card>
   );
 };
 

@@ -103,6 +103,17 @@ test('the Dashboard lists my orders by status', async () => {
   await see('No tienes anuncios en este estado.');
 });
 
+test('a deal opens from the Dashboard without waiting for the server', async () => {
+  const [rita, saul] = await traders('rita', 'saul');
+  const { order } = await pendingDeal(rita, saul);
+  await openApp({ link: 'panel', user: saul });
+  await see('Tratos por confirmar');
+  device.fateOf = () => 'dropped';
+  await press(/rita dice que hizo este trato/);
+  await see('Publicó el anuncio');
+  await see(order.title);
+});
+
 test('a penalty shows in the sum, and a sum below zero is explained', async () => {
   const [omar, tere] = await traders('omar', 'tere');
   const moderator = await server.signUpModerator('moderadora');

@@ -15,30 +15,38 @@ const OWN_ACTIONS = (
   </>
 );
 
+// Her account is on the phone before her profile is, and is the first to know what she has edited.
+const withAccount = (profile, user) => {
+  const { displayName, avatarUrl, province, roles } = user;
+  return { ...user, ...profile, displayName, avatarUrl, province, roles };
+};
+
 const Profile = ({ username }) => {
   const { t } = useTranslation();
-  const isOwn = useUser()?.username === username;
+  const user = useUser();
   const query = useProfileQuery(username);
-  // Settings, and with it signing out, stays in reach when her profile cannot load.
-  if (!hasAnswer(query))
+  if (user?.username === username)
     return (
-      <Page
+      <ProfileList
+        isOwn
         query={query}
-        header={<Header title={username} actions={isOwn && OWN_ACTIONS} />}
+        profile={withAccount(query.currentData, user)}
+        actions={OWN_ACTIONS}
       />
     );
+  if (!hasAnswer(query))
+    return <Page query={query} header={<Header title={username} />} />;
 
-  const actions = isOwn ? (
-    OWN_ACTIONS
-  ) : (
+  const profile = query.currentData;
+  const report = (
     <ReportButton
       onHeader
       targetType="user"
-      targetId={query.currentData.id}
+      targetId={profile.id}
       label={t('profile.report')}
     />
   );
-  return <ProfileList query={query} isOwn={isOwn} actions={actions} />;
+  return <ProfileList query={query} profile={profile} actions={report} />;
 };
 
 export default Profile;

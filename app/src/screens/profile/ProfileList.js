@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import ListPage from '../../components/ListPage';
 import Segments from '../../components/Segments';
-import { useKeptFresh } from '../../hooks/useKeptFresh';
 import { useOrdersInfiniteQuery } from '../../store/orders';
 import { usePostsOfInfiniteQuery } from '../../store/posts';
 import RecentDeals from '../deals/RecentDeals';
 import TrustCard from '../deals/TrustCard';
+import TrustTips from '../deals/TrustTips';
 import PostCard from '../home/PostCard';
 import OrderCard from '../market/OrderCard';
 import FollowButton from './FollowButton';
@@ -29,11 +29,10 @@ const TABS = {
   },
 };
 
-/** A profile that has loaded: who the person is, their trust, and then their orders or their posts. */
-const ProfileList = ({ query, isOwn, actions }) => {
+/** Who the person is, their trust, and then their orders or their posts. Her own shows before `query` answers. */
+const ProfileList = ({ query, profile, isOwn, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = query.currentData;
   const { username } = profile;
   const line = useProfileLine(profile);
   const [tab, setTab] = useState('orders');
@@ -41,7 +40,6 @@ const ProfileList = ({ query, isOwn, actions }) => {
     orders: useOrdersInfiniteQuery({ owner: username }),
     posts: usePostsOfInfiniteQuery(username, { skip: tab !== 'posts' }),
   }[tab];
-  useKeptFresh(query);
 
   const { icon, form, render } = TABS[tab];
   const create = {
@@ -66,11 +64,12 @@ const ProfileList = ({ query, isOwn, actions }) => {
       top={
         <>
           <Introduction profile={profile} />
-          <TrustCard profile={profile} isOwn={isOwn} />
+          <TrustCard profile={profile} query={query} />
+          {isOwn && profile.trust && <TrustTips trust={profile.trust} />}
           {!isOwn && (
             <FollowButton profile={profile} isReloading={query.isFetching} />
           )}
-          <RecentDeals username={username} />
+          {profile.completedCount > 0 && <RecentDeals username={username} />}
           <Segments
             label={t('profile.activity')}
             options={Object.keys(TABS).map(value => ({

@@ -9,7 +9,9 @@ export const useProfileLine = profile => {
   const { t } = useTranslation();
   const format = useFormat();
   const counted = (key, count) =>
-    t(key, { count, number: format.number(count) });
+    count === undefined
+      ? null
+      : t(key, { count, number: format.number(count) });
   const parts = [
     provinceByCode(profile.province)?.name,
     t('profile.since', {
