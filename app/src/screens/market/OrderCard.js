@@ -58,6 +58,15 @@ const OrderCard = ({ order, showStatus }) => {
                 {crop}
               </Text>
             )}
+            {order.commentCount > 0 && (
+              <Note
+                icon="chatbubble-outline"
+                aria-label={t('market.comments', { count: order.commentCount })}
+                style={styles.comments}
+              >
+                {order.commentCount}
+              </Note>
+            )}
           </Row>
           <Text variant="heading" numberOfLines={3}>
             {order.title}
@@ -71,35 +80,22 @@ const OrderCard = ({ order, showStatus }) => {
         </Column>
       </Row>
       <Divider />
-      <Row wrap spread>
-        <Note icon="location-outline">{words.place(order)}</Note>
-        <Row wrap style={styles.shrinks}>
-          {showStatus ? (
-            order.status === 'open' && (
-              <Note icon="time-outline">{words.expiry(order)}</Note>
-            )
-          ) : (
-            <>
-              <Text
-                variant="caption"
-                color="soft"
-                numberOfLines={1}
-                style={styles.shrinks}
-              >
-                {order.owner.username}
-              </Text>
-              <TrustMark score={order.owner.trustScore} />
-            </>
-          )}
-          {order.commentCount > 0 && (
-            <Note
-              icon="chatbubble-outline"
-              aria-label={t('market.comments', { count: order.commentCount })}
-            >
-              {order.commentCount}
+      <Row wrap>
+        <Note icon="location-outline" style={styles.place}>
+          {words.place(order)}
+        </Note>
+        {showStatus ? (
+          order.status === 'open' && (
+            <Note icon="time-outline">{words.expiry(order)}</Note>
+          )
+        ) : (
+          <Row spread style={styles.owner}>
+            <Note icon="person-outline" numberOfLines={1}>
+              {order.owner.username}
             </Note>
-          )}
-        </Row>
+            <TrustMark score={order.owner.trustScore} />
+          </Row>
+        )}
       </Row>
     </Card>
   );
@@ -110,6 +106,10 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   photo: { width: PICTURE, height: PICTURE, borderRadius: 18 },
   figures: { alignItems: 'baseline', rowGap: 0 },
+  comments: { marginLeft: 'auto' },
+  // The place takes the spare room of a shared line. On a line of its own, the owner does.
+  place: { flexGrow: 1000 },
+  owner: { flexGrow: 1, flexShrink: 1 },
   shrinks: { flexShrink: 1 },
 });
 
