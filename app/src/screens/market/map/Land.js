@@ -1,9 +1,9 @@
-import { CANTONS } from '@feria/domain/places';
 import { Fragment } from 'react';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { FONTS, useColors } from '../../../theme';
 import { ECUADOR_OUTLINE } from './ecuadorOutline';
-import { isInView, project } from './viewport';
+import { FONT_SIZE, placeLabels } from './labels';
+import { project } from './viewport';
 
 const RINGS = ECUADOR_OUTLINE.map(ring =>
   ring.split(/\s+/).map(pair => {
@@ -12,23 +12,7 @@ const RINGS = ECUADOR_OUTLINE.map(ring =>
   }),
 );
 
-// A province's capital has the first of its cantons' codes, and the first claim to room.
-const TOWNS = [...CANTONS].sort((a, b) => a.code.slice(2) - b.code.slice(2));
-const ROOM = { x: 84, y: 46 };
-
-const shortName = canton => canton.name.replace(/ \(.*/, '');
-
-const townsWithRoom = (markers, at, size) => {
-  const taken = [...markers];
-  for (const town of TOWNS.map(canton => ({ ...canton, ...at(canton) }))) {
-    const isCrowded = taken.some(
-      ({ x, y }) =>
-        Math.abs(x - town.x) < ROOM.x && Math.abs(y - town.y) < ROOM.y,
-    );
-    if (isInView(town, size) && !isCrowded) taken.push(town);
-  }
-  return taken.slice(markers.length);
-};
+const ANCHORS = ['end', 'middle', 'start'];
 
 /** The country's outline, where she is, the names of the markers' cantons, and other towns where they fit. */
 const Land = ({ viewport, size, markers, position }) => {
@@ -42,7 +26,6 @@ const Land = ({ viewport, size, markers, position }) => {
         .join('L')}Z`,
   );
   const here = at(position);
-  const name = { textAnchor: 'middle', fontSize: 11 };
   return (
     <Svg aria-hidden {...size}>
       <Path
@@ -59,34 +42,23 @@ const Land = ({ viewport, size, markers, position }) => {
         opacity={0.3}
       />
       <Circle cx={here.x} cy={here.y} r={5} fill={colors.tones.info.ink} />
-      {townsWithRoom(markers, at, size).map(town => (
-        <Fragment key={town.code}>
-          <Circle cx={town.x} cy={town.y} r={2} fill={colors.soft} />
-          <SvgText
-            {...name}
-            x={town.x}
-            y={town.y + 14}
-            fontFamily={FONTS.regular}
-            fill={colors.soft}
-          >
-            {shortName(town)}
-          </SvgText>
-        </Fragment>
-      ))}
-      {markers
-        .filter(marker => marker.canton)
-        .map(({ key, canton, x, y }) => (
-          <SvgText
-            key={key}
-            {...name}
-            x={x}
-            y={y + 27}
-            fontFamily={FONTS.bold}
-            fill={colors.text}
-          >
-            {shortName(canton)}
-          </SvgText>
-        ))}
+      {placeLabels(markers, viewport, size).map(
+        ({ code, text, x, y, width, across, dot }) => (
+          <Fragment key={code}>
+            {dot && <Circle cx={dot.x} cy={dot.y} r={2} fill={colors.soft} />}
+            <SvgText
+              x={x - (across * width) / 2}
+              y={y + FONT_SIZE / 3}
+              textAnchor={ANCHORS[across + 1]}
+              fontSize={FONT_SIZE}
+              fontFamily={dot ? FONTS.regular : FONTS.bold}
+              fill={dot ? colors.soft : colors.text}
+            >
+              {text}
+            </SvgText>
+          </Fragment>
+        ),
+      )}
     </Svg>
   );
 };

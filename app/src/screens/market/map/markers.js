@@ -5,18 +5,21 @@ import { isInView, project } from './viewport';
 // Farther out than this, a pin could not be told from its canton.
 const PINS_FROM_SCALE = 0.005;
 
+// A cluster is named after its first canton, and everyone knows where a province's capital is.
+const isCapital = ({ canton }) => canton.endsWith('01');
+const byProminence = (a, b) => isCapital(b) - isCapital(a) || b.count - a.count;
+
 const areTouching = (a, b, { scale }) =>
   Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) / scale < TOUCH;
 
 /**
- * What to draw: each canton with its count, those too close to tap apart merged into the busiest, and, once zoomed in,
- * the pins that have room. A marker has `orderId` when it is one order, and `isCluster` when it is several cantons.
+ * What to draw: each canton with its count, those too close to tap apart merged into a capital or the busiest, and,
+ * once zoomed in, the pins that have room. A marker has `orderId` when it is one order, and `isCluster` when it is
+ * several cantons.
  */
 export const placeMarkers = ({ cantons, pins }, viewport, size) => {
   const markers = [];
-  for (const { canton, count, newestId } of [...cantons].sort(
-    (a, b) => b.count - a.count,
-  )) {
+  for (const { canton, count, newestId } of [...cantons].sort(byProminence)) {
     const place = cantonByCode(canton);
     const neighbour = markers.find(marker =>
       areTouching(marker, place, viewport),
