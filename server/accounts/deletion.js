@@ -5,6 +5,7 @@ import { removeLikesBy, removePost } from '../community/lifecycle.js';
 import { leaveDeals } from '../deals/leaving.js';
 import { sweepPhotos } from '../media/sweep.js';
 import { forgetReportsBy } from '../moderation/reportQueries.js';
+import { withdrawNotificationsBy } from '../notifications/notify.js';
 import { hideOrdersOf, removeOrdersOf } from '../orders/lifecycle.js';
 import { refuseInvalid } from '../platform/errors.js';
 import { confirmPassword } from './attempts.js';
@@ -37,6 +38,7 @@ export const requestDeletion = async (context, { userId, address }, form) => {
       pressRequestedAt: null,
     });
     await revokeSessions(tx, { userId });
+    await withdrawNotificationsBy(tx, userId);
   });
 };
 

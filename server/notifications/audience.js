@@ -1,6 +1,7 @@
 import { authenticate, isSessionOpen } from '../accounts/sessions.js';
 import { readEvent } from './inbox.js';
-import { NOTIFIED } from './notify.js';
+import { NOTIFIED, UNREAD_REMOVED } from './notify.js';
+import { countUnread } from './queries.js';
 
 export const CLOSE_UNAUTHORIZED = 4401;
 
@@ -28,12 +29,20 @@ export const createAudience = async context => {
     return kept;
   };
 
-  const deliver = async ({ userId, id }) => {
+  const sending = read => async signal => {
     // Asked again here, because a revocation's signal is lost if it comes while the database is reconnecting.
-    const sockets = await closeRevoked({ userId });
-    const event = sockets.length > 0 && (await readEvent(context, id));
+    const sockets = await closeRevoked(signal);
+    const event = sockets.length > 0 && (await read(signal));
     if (event) sockets.forEach(socket => socket.send(JSON.stringify(event)));
   };
+
+  const deliver = sending(({ id }) => readEvent(context, id));
+
+  // As a heartbeat, which a client that knows nothing of the count passes over.
+  const recount = sending(async ({ userId }) => ({
+    type: 'heartbeat',
+    unreadCount: await countUnread(db, userId),
+  }));
 
   // After a failure nobody knows what these sockets missed. Their phones reconnect and catch up.
   const listen = (channel, handle) =>
@@ -44,6 +53,7 @@ export const createAudience = async context => {
       }),
     );
   await listen(NOTIFIED, deliver);
+  await listen(UNREAD_REMOVED, recount);
   await listen('sessions_revoked', closeRevoked);
 
   return {

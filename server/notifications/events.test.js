@@ -46,6 +46,19 @@ test("a notification reaches each of its user's sockets as it is listed, and nob
   assert.equal((await other.next()).actor.username, 'ana');
 });
 
+test('the count is sent again when unread notifications go with their post or their sender', async t => {
+  const { ana, luis, address } = await setUp(t);
+  const { body: post } = await ana.post('/posts', { text: 'Buena cosecha' });
+  await luis.put(`/posts/${post.id}/like`);
+  await luis.put('/users/ana/follow');
+  const { next } = await listenAs(address, ana);
+
+  await ana.delete(`/posts/${post.id}`);
+  assert.deepEqual(await next(), { type: 'heartbeat', unreadCount: 1 });
+  await luis.post('/me/deletion', { password: PASSWORD });
+  assert.deepEqual(await next(), { type: 'heartbeat', unreadCount: 0 });
+});
+
 test('a first message that holds no good token closes the socket', async t => {
   const { address } = await setUp(t);
   for (const [message, code] of [

@@ -22,7 +22,14 @@ export const insertNotification = (tx, notification) =>
   );
 
 export const deleteBySubject = (tx, subject) =>
-  tx.run(sql`DELETE FROM notifications WHERE subject = ${subject}`);
+  tx.all(
+    sql`DELETE FROM notifications WHERE subject = ${subject} RETURNING user_id, is_read`,
+  );
+
+export const listUnreadCausedBy = (tx, { actorId, limit }) =>
+  tx.all(
+    sql`SELECT user_id FROM notifications WHERE actor_id = ${actorId} AND is_read = 0 LIMIT ${limit}`,
+  );
 
 export const findNotification = (db, id) =>
   db.get(sql`${selectVisible} AND n.id = ${id}`);

@@ -12,9 +12,10 @@ const retryDelay = failures =>
 
 /**
  * Keeps a socket to /events open, and returns the function that ends it. Calls `onLive(true)` each time the server
- * accepts the token, `onLive(false)` when that connection is lost, and `onNotification` with each that arrives.
+ * accepts the token, `onLive(false)` when that connection is lost, `onNotification` with each that arrives, and
+ * `onCount` with the number unread when some have been taken back.
  */
-export const keepSocketOpen = (token, { onLive, onNotification }) => {
+export const keepSocketOpen = (token, { onLive, onNotification, onCount }) => {
   let socket;
   let timer;
   let failures = 0;
@@ -45,6 +46,7 @@ export const keepSocketOpen = (token, { onLive, onNotification }) => {
       failures = 0;
       onLive((isLive = true));
     } else if (message.id) onNotification(message);
+    else if ('unreadCount' in message) onCount(message.unreadCount);
   };
 
   const connect = () => {

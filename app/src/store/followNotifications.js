@@ -44,6 +44,10 @@ export const followNotifications = (token, onNew) => (dispatch, getState) => {
       connection.isCaughtUp
         ? hear({ items: [notification], unreadCount })
         : catchUp(),
+    onCount: unreadCount => {
+      hear({ items: [], unreadCount });
+      dispatch(notificationsApi.util.invalidateTags(['Notification']));
+    },
   });
   const poll = setInterval(() => connection?.isCaughtUp || catchUp(), POLL_MS);
   catchUp();

@@ -4,6 +4,7 @@ import {
 } from '@feria/domain/notifications';
 import notifee from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { PASSWORD } from '../../../../server/testing/client';
 import texts from '../../i18n/locales/es/notifications';
 import { listenForTaps } from '../../services/PushService';
 import { closeApp, openApp } from '../../testing/app';
@@ -104,6 +105,16 @@ test('with no socket it polls, and catches up on returning to the app or to the 
   await act(async () => device.setOnline(true));
   await bellShows(4);
   await waitFor(() => expect(shownTitles()).toHaveLength(4));
+});
+
+test('the bell stops counting what came from a deleted account', async () => {
+  const [rosa, luis] = [await newUser(), await newUser()];
+  await openApp({ user: rosa });
+  await gainFollower(rosa);
+  await luis.put(`/users/${rosa.username}/follow`);
+  await bellShows(2);
+  await luis.post('/me/deletion', { password: PASSWORD });
+  expect(await bellShows(1)).toBeOnTheScreen();
 });
 
 test('a revoked token signs her out and leaves nothing in the tray', async () => {
