@@ -23,7 +23,7 @@ export const addUserCommands = program => {
     .action(running('revokeAdmin'));
 
   user
-    .command('reset-password <username>')
+    .command('reset-password <username-or-email>')
     .description(
       'print a new password for someone who is locked out, and sign out their devices',
     )

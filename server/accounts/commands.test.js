@@ -47,6 +47,12 @@ test('reset-password lets in someone who is locked out, and signs out their devi
   assert.equal((await rosa.get('/me')).status, 401);
 });
 
+test('reset-password finds the account by its email too', async t => {
+  const { feriaUser } = await withRosa(t);
+  const { stdout } = await feriaUser('reset-password', 'Rosa@example.com');
+  assert.match(stdout, /^New password for rosa: /);
+});
+
 test('recount-trust mends a score that has drifted from the facts', async t => {
   const { db, rosa, feriaUser } = await withRosa(t);
   await db.run(sql`UPDATE users SET counted_deals = 3`);

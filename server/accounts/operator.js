@@ -1,8 +1,9 @@
 // What the `feria user` commands do. Each returns the line to print.
 import { randomInt } from 'node:crypto';
+import { canonical } from '@feria/domain/accounts';
 import { recountAllTrust } from '../deals/trust.js';
 import { setPassword } from './passwordChange.js';
-import { accountByUsername, updateAccount } from './queries.js';
+import { accountByEmail, accountByUsername, updateAccount } from './queries.js';
 
 // Lower case and without look-alikes, because it is read out over the phone.
 const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
@@ -14,9 +15,12 @@ const randomPassword = () =>
     () => ALPHABET[randomInt(ALPHABET.length)],
   ).join('');
 
-const accountNamed = async (db, username) => {
-  const account = await accountByUsername(db, username);
-  if (!account) throw new Error(`there is no user named "${username}"`);
+const accountNamed = async (db, name) => {
+  const account = name.includes('@')
+    ? await accountByEmail(db, canonical(name))
+    : await accountByUsername(db, name);
+  if (!account || account.deletionRequestedAt)
+    throw new Error(`there is no user named "${name}"`);
   return account;
 };
 

@@ -1,4 +1,9 @@
-import { noContent } from '../platform/http/schemas.js';
+import {
+  noContent,
+  nullable,
+  object,
+  string,
+} from '../platform/http/schemas.js';
 import { registrationBody, sessionSchema, signInBody } from './schemas.js';
 import { closeSession } from './sessions.js';
 import { register, signIn } from './signIn.js';
@@ -23,6 +28,15 @@ export const sessionRoutes = async (app, { context }) => {
       response: { 200: sessionSchema },
     },
     handler: ({ body, ip }) => signIn(context, { ...body, address: ip }),
+  });
+
+  app.get('/support', {
+    config: { access: 'guest' },
+    schema: {
+      summary: "The operator's phone, for someone who cannot sign in",
+      response: { 200: object({ phone: nullable(string) }) },
+    },
+    handler: async () => ({ phone: context.config.supportPhone }),
   });
 
   app.post('/auth/logout', {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@feria/domain/time';
+import { readConfig } from '../platform/config.js';
 import { sql } from '../platform/sql.js';
 import { PASSWORD, statusesOf } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -170,4 +171,14 @@ test('the database holds no password or token, and no counter holds an email or 
   assert.deepEqual([sessions.length, counters.length], [1, 2]);
   for (const secret of [rosa.token, ROSA.email, '127.0.0.1'])
     assert.ok(!JSON.stringify([sessions, counters]).includes(secret), secret);
+});
+
+test('a guest gets the support phone only if one is set, and a bad one stops the server', async t => {
+  const supportOf = async env =>
+    (await (await startTestServer(t, { env })).guest.get('/support')).body;
+  assert.deepEqual(await supportOf({}), { phone: null });
+  assert.deepEqual(await supportOf({ SUPPORT_PHONE: '099 000 0001' }), {
+    phone: '+593990000001',
+  });
+  assert.throws(() => readConfig({ SUPPORT_PHONE: '123' }), /SUPPORT_PHONE/);
 });

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { parsePhone } from '@feria/domain/phones';
 
 const SIPA_URL =
   'https://sipa.agricultura.gob.ec/descargas/base-estadistica/modulo_economico';
@@ -28,6 +29,12 @@ const readCodes = (name, text = '', pattern, form) => {
   throw new Error(`${name} must be ${form}, not "${text}"`);
 };
 
+const readSupportPhone = text => {
+  const { phone } = parsePhone(text);
+  if (phone) return phone;
+  throw new Error(`SUPPORT_PHONE must be an Ecuadorian mobile, not "${text}"`);
+};
+
 export const readConfig = (env = process.env) => {
   const dataDir = path.resolve(env.DATA_DIR || 'data');
   const defaultSync = env.NODE_ENV === 'production' ? 'daily' : 'off';
@@ -45,8 +52,21 @@ export const readConfig = (env = process.env) => {
     sipaUrl: (env.SIPA_URL || SIPA_URL).replace(/\/$/, ''),
     pinkSheetPageUrl: env.PINK_SHEET_PAGE_URL || PINK_SHEET_PAGE_URL,
     trustProxy: readTrustProxy(env.TRUST_PROXY || 'off'),
-    androidFingerprints: readCodes('ANDROID_CERT_SHA256', env.ANDROID_CERT_SHA256, /^[\dA-F]{2}(:[\dA-F]{2}){31}$/, '32 pairs of hexadecimal digits joined by colons'),
-    appleTeams: readCodes('APPLE_TEAM', env.APPLE_TEAM, /^[\dA-Z]{10}$/, '10 letters and digits'),
+    androidFingerprints: readCodes(
+      'ANDROID_CERT_SHA256',
+      env.ANDROID_CERT_SHA256,
+      /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+      '32 pairs of hexadecimal digits joined by colons',
+    ),
+    appleTeams: readCodes(
+      'APPLE_TEAM',
+      env.APPLE_TEAM,
+      /^[\dA-Z]{10}$/,
+      '10 letters and digits',
+    ),
+    supportPhone: env.SUPPORT_PHONE
+      ? readSupportPhone(env.SUPPORT_PHONE)
+      : null,
     logLevel: oneOf('LOG_LEVEL', env.LOG_LEVEL || 'warn', [
       'silent',
       'error',

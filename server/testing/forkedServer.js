@@ -4,6 +4,7 @@ import { startTestServer, runningClock } from './testServer.js';
 const server = await startTestServer(null, {
   starterPrices: true,
   clock: runningClock(),
+  env: JSON.parse(process.argv[2]),
 });
 const address = await server.listen();
 

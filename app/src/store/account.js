@@ -20,6 +20,7 @@ const outdatedBy = (user, _error, changes) =>
 export const {
   useChangePasswordMutation,
   useEditAccountMutation,
+  useLazySupportQuery,
   useMeQuery,
   useProfileQuery,
   useRegisterMutation,
@@ -30,6 +31,7 @@ export const {
   endpoints: build => ({
     register: build.mutation({ query: sending('POST', '/auth/register') }),
     signIn: build.mutation({ query: sending('POST', '/auth/login') }),
+    support: build.query({ query: () => '/support' }),
     me: build.query({ query: () => '/me', onQueryStarted: storeUser }),
     editAccount: build.mutation({
       query: sending('PATCH', '/me'),

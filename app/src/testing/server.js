@@ -8,16 +8,20 @@ import {
 
 /**
  * Gives a test file the real server, on a new database with the starter prices. Its users are API clients, as in
- * the server's tests. `advance(ms)` moves its clock and runs the timed jobs.
+ * the server's tests. `advance(ms)` moves its clock and runs the timed jobs. `env` holds its settings.
  */
-export const withServer = () => {
+export const withServer = (env = {}) => {
   const server = {};
   let child;
 
   beforeAll(async () => {
-    child = fork(require.resolve('../../../server/testing/forkedServer'), {
-      execArgv: [],
-    });
+    child = fork(
+      require.resolve('../../../server/testing/forkedServer'),
+      [JSON.stringify(env)],
+      {
+        execArgv: [],
+      },
+    );
     const [{ address }] = await once(child, 'message');
     const send = sendByHttp(address);
     const ask = async (command, argument) => {

@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import { showDialog } from '../../components/DialogHost';
 import Text from '../../components/Text';
 import { useSignInMutation } from '../../store/account';
 import AccountForm from './AccountForm';
 import EmailField from './EmailField';
+import ForgotPassword from './ForgotPassword';
 import PasswordField from './PasswordField';
 import { useSessionForm } from './useSessionForm';
 
@@ -21,13 +21,6 @@ const SignInScreen = ({ navigation }) => {
     send: signIn,
   });
 
-  const explainReset = () =>
-    showDialog({
-      icon: 'key-outline',
-      title: t('account.signIn.forgot'),
-      text: t('account.signIn.forgotText'),
-    });
-
   return (
     <AccountForm
       form={form}
@@ -36,12 +29,7 @@ const SignInScreen = ({ navigation }) => {
       submit={{ label: t('account.signIn.submit') }}
       below={
         <>
-          <Button
-            kind="quiet"
-            small
-            label={t('account.signIn.forgot')}
-            onPress={explainReset}
-          />
+          <ForgotPassword email={form.values.email} />
           <Card title={t('account.signIn.newHere')} gap={10}>
             <Text color="soft">{t('common.signInText')}</Text>
             <Button

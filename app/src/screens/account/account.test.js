@@ -5,7 +5,7 @@ import { openApp, press, type } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';
 
-const server = withServer();
+const server = withServer({ SUPPORT_PHONE: '0990000001' });
 
 const accountOf = async user => (await user.get('/me')).body;
 const see = async text =>
@@ -48,6 +48,19 @@ test("signing in brings the account's language, and keeps a theme chosen on this
   await see('No orders yet');
   expect(device.colorScheme).toBe('dark');
   await storedAs(user, { language: 'en', theme: 'dark' });
+});
+
+test('a forgotten password leads to a chat with the operator that names her email', async () => {
+  await openApp({ link: 'entrar' });
+  await type('Correo', 'olga@example.com');
+  await press('¿Olvidaste tu contraseña?');
+  await see(/Escribe al 099 000 0001/);
+  await press('Escribir por WhatsApp');
+  await waitFor(() =>
+    expect(device.openedLinks).toEqual([
+      expect.stringMatching(/phone=593990000001&text=.*olga%40example.com$/),
+    ]),
+  );
 });
 
 test('a wrong current password shows under its field, and she stays signed in', async () => {

@@ -24,10 +24,16 @@ export default {
   signIn: {
     subtitle: 'With your email and password',
     submit: 'Sign in',
-    forgot: 'Forgot your password?',
-    forgotText:
-      'Feria sends no email. Ask whoever runs Feria for a new password, and give them your username.',
     newHere: 'New to Feria?',
+  },
+  forgot: {
+    title: 'Forgot your password?',
+    write:
+      'Write to {{phone}}, if you can from the mobile on your orders. Whoever runs Feria will check that the account is yours and give you a new password.',
+    chat: 'Write on WhatsApp',
+    message:
+      'Hello, I forgot my Feria password. The email of my account is: {{email}}',
+    ask: 'Feria sends no email. Whoever runs Feria can give you a new password if you tell them your email. You keep your orders and your trust, and meanwhile you can see prices without signing in.',
   },
   register: {
     title: 'Create an account',

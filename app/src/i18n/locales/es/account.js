@@ -23,10 +23,16 @@ export default {
   signIn: {
     subtitle: 'Con tu correo y tu contraseña',
     submit: 'Entrar',
-    forgot: '¿Olvidaste tu contraseña?',
-    forgotText:
-      'Feria no envía correos. Pide una contraseña nueva a quien administra Feria y dale tu nombre de usuario.',
     newHere: '¿Primera vez en Feria?',
+  },
+  forgot: {
+    title: '¿Olvidaste tu contraseña?',
+    write:
+      'Escribe al {{phone}}, mejor desde el celular de tus anuncios. Quien administra Feria comprobará que la cuenta es tuya y te dará una contraseña nueva.',
+    chat: 'Escribir por WhatsApp',
+    message:
+      'Hola, olvidé mi contraseña de Feria. El correo de mi cuenta es: {{email}}',
+    ask: 'Feria no envía correos. Quien administra Feria puede darte una contraseña nueva si le dices tu correo. No pierdes tus anuncios ni tu confianza, y mientras tanto puedes ver los precios sin entrar.',
   },
   register: {
     title: 'Crear una cuenta',
