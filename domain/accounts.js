@@ -1,6 +1,6 @@
 import { parsePhone } from './phones.js';
 import { provinceByCode } from './places.js';
-import { characterCount } from './text.js';
+import { characterCount, fold } from './text.js';
 import { DAY } from './time.js';
 
 export const ROLES = ['producer', 'buyer', 'worker'];
@@ -33,6 +33,16 @@ const usernameError = typed => {
   const { length } = username;
   if (length < ACCOUNT.minUsername || length > ACCOUNT.maxUsername)
     return 'username_length';
+};
+
+/** For a name typed with spaces or accents, the username closest to it: "Doña Marlene" gives dona_marlene. */
+export const suggestUsername = typed => {
+  if (usernameError(typed) !== 'username_characters') return null;
+  const username = fold(typed)
+    .slice(0, ACCOUNT.maxUsername)
+    .trim()
+    .replace(/ /g, '_');
+  return usernameError(username) ? null : username;
 };
 
 const emailError = typed => {

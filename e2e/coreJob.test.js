@@ -32,7 +32,7 @@ story(
     await fill(grower, 'Celular con WhatsApp', '099 000 0001');
     await press(grower, 'Publicar anuncio');
     await grower.waitForURL('anuncio/1');
-    await see(grower, 'total $2.500,00');
+    await see(grower, 'Total: $2.500,00');
 
     const buyer = await open('/');
     await press(buyer, 'Mercado', 'tab');
@@ -77,7 +77,7 @@ story(
     await see(page, 'finca_rosa');
     await page.context().setOffline(true);
     await press(page, /finca_rosa/);
-    await see(page, 'total $2.500,00');
+    await see(page, 'Total: $2.500,00');
     await see(page, 'Sin conexión – datos del');
   },
 );

@@ -19,7 +19,7 @@ const KINDS = {
       await page.getByLabel('Por cada').selectOption('quintal');
       await fill(page, 'Precio', '20');
     },
-    shows: '3 t (3.000 kg) · total $1.322,75',
+    shows: '3 t (3.000 kg) Total: $1.322,75',
   },
   'Alquilo terreno': {
     fillIn: async page => {
@@ -33,12 +33,12 @@ const KINDS = {
     fillIn: page => fill(page, 'Precio', '35'),
     shows: '$35,00 /hora',
   },
-  Trabajo: {
+  'Ofrezco trabajo': {
     fillIn: async page => {
       await fill(page, 'Pago', '20');
       await page.getByLabel('Fecha de inicio').fill('2099-01-18');
     },
-    shows: 'desde el 18 ene',
+    shows: 'Empieza el 18 ene',
   },
 };
 

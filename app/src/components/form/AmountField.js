@@ -1,8 +1,7 @@
 import { amountText, parseAmount } from '@feria/domain/amounts';
 import { useFormat } from '../../hooks/useFormat';
-import Chip from '../Chip';
 import Column from '../Column';
-import Row from '../Row';
+import Suggestions from './Suggestions';
 import TextField from './TextField';
 import { useBoundField } from './useBoundField';
 
@@ -15,19 +14,10 @@ const AmountField = ({ limits, style, ...props }) => {
     <Column gap={6} style={style}>
       <TextField inputMode="decimal" maxLength={20} {...props} />
       {readings && (
-        <Row wrap>
-          {readings.map(reading => {
-            const text = amountText(reading, format.language);
-            return (
-              <Chip
-                key={text}
-                role="button"
-                label={text}
-                onPress={() => onChange(text)}
-              />
-            );
-          })}
-        </Row>
+        <Suggestions
+          texts={readings.map(reading => amountText(reading, format.language))}
+          onChoose={onChange}
+        />
       )}
     </Column>
   );

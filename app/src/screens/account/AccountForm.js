@@ -4,21 +4,25 @@ import SubmitButton from '../../components/form/SubmitButton';
 import Header from '../../components/Header';
 import Page from '../../components/Page';
 
-/** A screen that is one card of fields and its button. `submit` is the button's props. */
+/** A screen that is one card of fields and its button. `submit` is the button's props; `isLong` fixes it at the foot. */
 const AccountForm = ({
   form,
   title,
   subtitle,
   submit,
+  isLong,
   above,
   below,
   children,
 }) => (
   <Form form={form}>
-    <Page header={<Header title={title} subtitle={subtitle} />}>
+    <Page
+      header={<Header title={title} subtitle={subtitle} />}
+      footer={isLong && <SubmitButton {...submit} />}
+    >
       {above}
       <Card gap={14}>{children}</Card>
-      <SubmitButton {...submit} />
+      {!isLong && <SubmitButton {...submit} />}
       {below}
     </Page>
   </Form>

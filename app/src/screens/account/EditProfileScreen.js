@@ -62,13 +62,14 @@ const EditProfileScreen = () => {
 
   return (
     <AccountForm
+      isLong
       form={form}
       title={t('account.edit.title')}
       submit={{ label: t('common.save') }}
       above={<DraftNotice />}
-      below={<UploadProgress progress={progress} />}
     >
       <PhotosField limit={1} label={t('account.fields.photo')} />
+      <UploadProgress progress={progress} />
       <TextField
         name="displayName"
         label={t('account.fields.displayName')}

@@ -26,6 +26,7 @@ const RegisterScreen = ({ navigation }) => {
 
   return (
     <AccountForm
+      isLong
       form={form}
       title={t('account.register.title')}
       subtitle={t('account.register.subtitle')}

@@ -24,6 +24,15 @@ test('acceptance check 11: changing to a taken username shows an error and chang
   expect((await accountOf(rosa)).username).toBe('rosa');
 });
 
+test('a name with spaces and accents is offered back as a username', async () => {
+  const user = await server.signUp('marlene');
+  await openApp({ link: 'ajustes/usuario', user });
+  await type('Nombre de usuario', 'Doña Marlene Chávez Vera');
+  await press('dona_marlene_chavez');
+  await press('Guardar');
+  await storedAs(user, { username: 'dona_marlene_chavez' });
+});
+
 test('after a rename the form says when the next one is allowed', async () => {
   const user = await server.signUp('ana');
   await server.advance(365 * DAY);

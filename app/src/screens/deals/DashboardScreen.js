@@ -17,13 +17,15 @@ const DashboardScreen = () => {
   const dispatch = useDispatch();
   const query = useOwnDealsInfiniteQuery();
   const deals = useItems(query);
+  // The sections load beside her deals, not after them.
+  const isFirstLoad = !query.currentData && !query.error;
   const reload = () => {
     dispatch(api.util.invalidateTags(['Deal', 'Watch']));
     return query.refetch();
   };
   return (
     <Page
-      query={query}
+      query={isFirstLoad ? undefined : query}
       onRefresh={reload}
       header={
         <Header

@@ -9,7 +9,6 @@ import Note from '../../components/Note';
 import Text from '../../components/Text';
 import { useCrops } from '../../hooks/useCrops';
 import { useFormat } from '../../hooks/useFormat';
-import { dotted } from '../../i18n/dotted';
 import { selectPosition } from '../../store/position';
 import ReferenceCard from '../prices/ReferenceCard';
 import AskingPrice from './AskingPrice';
@@ -51,15 +50,7 @@ const OrderSummary = ({ order }) => {
           {words.place(withDistance(order, position))}
         </Note>
         <Note icon="calendar-outline">
-          {dotted(
-            t('market.order.published', {
-              date: format.instant(order.createdAt),
-            }),
-            status === 'open' &&
-              t('market.order.until', {
-                date: format.instant(order.expiresAt),
-              }),
-          )}
+          {t('market.order.published', { when: format.ago(order.createdAt) })}
         </Note>
       </Column>
       {reference ? (

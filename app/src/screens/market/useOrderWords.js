@@ -19,8 +19,8 @@ export const useOrderWords = () => {
   const quantity = order =>
     order.quantity &&
     `${format.number(order.quantity)} ${unitName(order.unit, order.quantity)}`;
-  const start = ({ startDate }) =>
-    startDate && t('market.starts', { date: format.day(startDate) });
+  const start = ({ startDate }, key) =>
+    startDate && t(`market.${key}`, { date: format.day(startDate) });
 
   const weighedQuantity = order => {
     const kg = order.unit !== 'kg' && quantityInKg(order);
@@ -46,9 +46,15 @@ export const useOrderWords = () => {
       (price ?? payRate)
         ? format.money(price ?? payRate) + t(`market.per.${priceUnit}`)
         : t('market.toAgree'),
-    extent: order => dotted(quantity(order), start(order)),
+    extent: order => dotted(quantity(order), start(order, 'from')),
     terms: order =>
-      dotted(weighedQuantity(order), pack(order), total(order), start(order)),
+      [
+        dotted(weighedQuantity(order), pack(order)),
+        total(order),
+        start(order, 'starts'),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     place: ({ canton, distanceKm }) =>
       dotted(
         placeName(canton),

@@ -11,7 +11,13 @@ const OrderEditScreen = ({ route, navigation }) => {
   const { orderId } = route.params;
   const query = useOrderQuery(orderId);
   const [editOrder] = useEditOrderMutation();
-  const header = <Header title={t('orderForm.editTitle')} />;
+  const kind = query.currentData?.kind;
+  const header = (
+    <Header
+      title={t('orderForm.editTitle')}
+      subtitle={kind && t(`market.kinds.${kind}`)}
+    />
+  );
   if (!hasAnswer(query)) return <Page header={header} query={query} />;
 
   const save = async order => {

@@ -35,7 +35,7 @@ const SubjectCard = ({ isKindFixed, suggestedTitle }) => {
           label={t('orderForm.kind')}
           options={KINDS.map(kind => ({
             value: kind,
-            label: t(`market.kinds.${kind}`),
+            label: t([`orderForm.kinds.${kind}`, `market.kinds.${kind}`]),
           }))}
           onChange={kind => choose({ kind })}
         />

@@ -66,7 +66,7 @@ test('the form echoes the amount, the total and the official price in her unit',
   await type('Precio', '18,5');
   expect(await screen.findByText('$18,50 /quintal')).toBeOnTheScreen();
   expect(
-    screen.getByText('100 quintales (4.536 kg) · total $1.850,00'),
+    screen.getByText('100 quintales (4.536 kg) Total: $1.850,00'),
   ).toBeOnTheScreen();
   expect(await screen.findByText('$114,87 /quintal')).toBeOnTheScreen();
   await select('Por cada', 'kg');

@@ -3,6 +3,7 @@ export default {
   editTitle: 'Edit order',
   subtitle: 'Free, and open for {{days}} days',
   kind: 'What do you want to post?',
+  kinds: { job: 'Hiring' },
   title: 'Title',
   titleExamples: {
     sell: 'E.g. Dry cacao, ready to deliver',

@@ -3,6 +3,7 @@ export default {
   editTitle: 'Editar anuncio',
   subtitle: 'Es gratis y dura {{days}} días',
   kind: '¿Qué quieres publicar?',
+  kinds: { job: 'Ofrezco trabajo' },
   title: 'Título',
   titleExamples: {
     sell: 'Ej.: Cacao seco, listo para entregar',
