@@ -32,7 +32,12 @@ export const {
     register: build.mutation({ query: sending('POST', '/auth/register') }),
     signIn: build.mutation({ query: sending('POST', '/auth/login') }),
     support: build.query({ query: () => '/support' }),
-    me: build.query({ query: () => '/me', onQueryStarted: storeUser }),
+    me: build.query({
+      query: () => '/me',
+      onQueryStarted: storeUser,
+      // A deal changes her score.
+      providesTags: ['Deal'],
+    }),
     editAccount: build.mutation({
       query: sending('PATCH', '/me'),
       onQueryStarted: storeUser,

@@ -9,6 +9,18 @@ export const { useSetFollowMutation } = api.injectEndpoints({
         method: isFollowed ? 'PUT' : 'DELETE',
       }),
       invalidatesTags: ['Profile', FOLLOWED_NEWS],
+      onQueryStarted: (
+        { username, isFollowed },
+        { dispatch, queryFulfilled },
+      ) => {
+        const patch = dispatch(
+          api.util.updateQueryData('profile', username, profile => {
+            profile.followerCount += isFollowed - profile.isFollowed;
+            profile.isFollowed = isFollowed;
+          }),
+        );
+        return queryFulfilled.catch(patch.undo);
+      },
     }),
   }),
 });

@@ -28,15 +28,25 @@ export const useListedMeanwhile = (query, target) => {
   return { ...query, currentData: findItem(data, target), fulfilledTimeStamp };
 };
 
-/** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
-export const addToCommentCount = (target, change) => (dispatch, getState) =>
+const changeListed = (target, change) => (dispatch, getState) =>
   api.util
     .selectInvalidatedBy(getState(), ['Post', 'Order'])
     .forEach(({ endpointName, originalArgs }) =>
       dispatch(
         api.util.updateQueryData(endpointName, originalArgs, data => {
           const item = findItem(data, target);
-          if (item) item.commentCount += change;
+          if (item) change(item);
         }),
       ),
     );
+
+/** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
+export const addToCommentCount = (target, change) =>
+  changeListed(target, item => (item.commentCount += change));
+
+/** Puts a saved order's new figures on its loaded cards, seconds before their lists have reloaded. */
+export const showOnCards = order =>
+  changeListed({ targetType: 'order', targetId: order.id }, card => {
+    for (const field of Object.keys(card))
+      if (field in order) card[field] = order[field];
+  });

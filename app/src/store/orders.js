@@ -5,12 +5,16 @@ import {
   pagedList,
   showsAnswerIn,
 } from './api';
-import { useListedMeanwhile } from './listedItems';
+import { showOnCards, useListedMeanwhile } from './listedItems';
 
 const change = query => ({
   query,
   invalidatesTags: ['Order'],
-  onQueryStarted: showsAnswerIn('order'),
+  onQueryStarted: async (argument, lifecycle) => {
+    showsAnswerIn('order')(argument, lifecycle);
+    const { data } = await lifecycle.queryFulfilled.catch(() => ({}));
+    if (data) lifecycle.dispatch(showOnCards(data));
+  },
 });
 
 export const {

@@ -38,6 +38,11 @@ test('acceptance check 6: completion confirmed', async () => {
   expect(screen.getAllByText('de 10 a 18')).toHaveLength(2);
   expect(await statusOf(rosa, order)).toBe('completed');
   expect([await scoreOf(rosa), await scoreOf(luis)]).toEqual([18, 18]);
+
+  device.fateOf = ({ path }) => path === '/users/luis' && 'dropped';
+  await press('Volver');
+  await press('Perfil', 'tab');
+  await see('18');
 });
 
 test('acceptance check 7: completion declined', async () => {

@@ -67,6 +67,7 @@ const PostScreen = ({ navigation, route }) => {
           <Comments
             targetType="post"
             targetId={post.id}
+            commentCount={post.commentCount}
             canComment={!isHidden}
           />
         </>

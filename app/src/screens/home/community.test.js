@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { choose, openApp, press, type } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';
@@ -110,6 +110,20 @@ test("a comment sent twice shows once, under its post and in the feed's count, u
   await press('Eliminar');
 
   await shown('Nadie ha comentado todavía.');
+});
+
+test('a follow shows at once, and is taken back if it fails', async () => {
+  await server.signUp('vecina');
+  await openApp({ link: 'usuario/vecina', user: await server.signUp('ines') });
+  await shown(/0.seguidores/);
+  device.fateOf = ({ method }) => method !== 'PUT' && 'dropped';
+  await press('Seguir');
+  await shown(/1.seguidor\b/);
+
+  const button = name => screen.findByRole('button', { name, busy: false });
+  fireEvent.press(await button('Dejar de seguir'));
+  await shown(/^No pudimos conectarnos/);
+  expect(await button('Dejar de seguir')).toBeOnTheScreen();
 });
 
 test('following a press account brings its news to the Dashboard', async () => {

@@ -130,6 +130,22 @@ test("the day's eleventh order shows the limit", async () => {
   expect(await screen.findByText(/10 anuncios/)).toBeOnTheScreen();
 });
 
+test('an edit shows on its card before the list has reloaded', async () => {
+  const user = await server.signUp('hilda');
+  await postOrder(user, { title: 'Cacao de Hilda' });
+  await openApp({ link: 'mercado', user });
+  await press(/Cacao de Hilda/);
+  await press('Editar');
+  await type('Título', 'Cacao fino de Hilda');
+  device.fateOf = ({ path }) => path === '/orders' && 'dropped';
+  await press('Guardar');
+  await screen.findByText('Guardamos los cambios.');
+  await press('Volver');
+  expect(
+    await screen.findByRole('button', { name: /Cacao fino de Hilda/ }),
+  ).toBeOnTheScreen();
+});
+
 test.each([
   ['es', 'Guardar', 'Abierto'],
   ['en', 'Save', 'Open'],

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAsUser } from '../../hooks/useUser';
 import { useSetFollowMutation } from '../../store/follows';
 
-const FollowButton = ({ profile: { username, isFollowed }, isReloading }) => {
+const FollowButton = ({ profile: { username, isFollowed } }) => {
   const { t } = useTranslation();
   const asUser = useAsUser();
   const [setFollow, isSending] = useAction(useSetFollowMutation);
@@ -12,7 +12,7 @@ const FollowButton = ({ profile: { username, isFollowed }, isReloading }) => {
     <Button
       kind={isFollowed ? 'secondary' : 'primary'}
       label={t(isFollowed ? 'profile.unfollow' : 'profile.follow')}
-      busy={isSending || isReloading}
+      busy={isSending}
       onPress={() =>
         asUser(() => setFollow({ username, isFollowed: !isFollowed }))
       }

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ListPage from '../../components/ListPage';
 import Segments from '../../components/Segments';
 import { useOrdersInfiniteQuery } from '../../store/orders';
 import { usePostsOfInfiniteQuery } from '../../store/posts';
+import LinkRow from '../account/LinkRow';
 import RecentDeals from '../deals/RecentDeals';
 import TrustCard from '../deals/TrustCard';
 import TrustTips from '../deals/TrustTips';
@@ -64,11 +66,14 @@ const ProfileList = ({ query, profile, isOwn, actions }) => {
       top={
         <>
           <Introduction profile={profile} />
+          {profile.isAdmin && (
+            <Card>
+              <LinkRow to="Admin" />
+            </Card>
+          )}
           <TrustCard profile={profile} query={query} />
           {isOwn && profile.trust && <TrustTips trust={profile.trust} />}
-          {!isOwn && (
-            <FollowButton profile={profile} isReloading={query.isFetching} />
-          )}
+          {!isOwn && <FollowButton profile={profile} />}
           {profile.completedCount > 0 && <RecentDeals username={username} />}
           <Segments
             label={t('profile.activity')}
