@@ -2,6 +2,7 @@ import { formatPhone } from '@feria/domain/phones';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import Button from '../../components/Button';
 import { showDialog } from '../../components/DialogHost';
 import Row from '../../components/Row';
@@ -10,21 +11,26 @@ import { useAsUser } from '../../hooks/useUser';
 import { linkTo } from '../../navigation/links';
 import { openDialer, openMessage } from '../../services/contact';
 import { useContactOwnerMutation } from '../../store/orders';
+import { selectUser } from '../../store/session';
 
 /** The number comes only from the contact call. Where nothing opens with it, it is shown. */
 const ContactButtons = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const store = useStore();
   const asUser = useAsUser();
   const [askForPhone, isAsking] = useAction(useContactOwnerMutation);
   const [lastWay, setLastWay] = useState(null);
 
-  const greeting = t('market.contact.greeting', {
-    title: order.title,
-    link: linkTo('Order', { orderId: order.id }),
-  });
+  // It names her, since the owner later picks by username who the deal was with. A guest has none until she signs in.
+  const greeting = () =>
+    t('market.contact.greeting', {
+      username: selectUser(store.getState())?.username,
+      title: order.title,
+      link: linkTo('Order', { orderId: order.id }),
+    });
   const ways = {
-    message: phone => openMessage({ phone, text: greeting }),
+    message: phone => openMessage({ phone, text: greeting() }),
     call: openDialer,
   };
 

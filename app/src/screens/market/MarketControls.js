@@ -9,6 +9,7 @@ import Column from '../../components/Column';
 import Row from '../../components/Row';
 import { useLocate } from '../../hooks/usePosition';
 import { dotted } from '../../i18n/dotted';
+import ActiveFilters from './ActiveFilters';
 import { usePlaceChoices } from './usePlaceChoices';
 
 /** The kind chips, the place, and the sort, which without a position is the offer to find one. */
@@ -50,7 +51,7 @@ const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
       };
 
   return (
-    <Column>
+    <Column gap={6}>
       <Chips
         scroll
         label={t('market.kind')}
@@ -58,6 +59,7 @@ const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
         value={filters.kind}
         onChange={kind => onChange({ kind })}
       />
+      <ActiveFilters filters={filters} onChange={onChange} />
       <Row wrap spread style={styles.line}>
         <Button
           small

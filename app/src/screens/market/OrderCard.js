@@ -90,9 +90,14 @@ const OrderCard = ({ order, showStatus }) => {
           )
         ) : (
           <Row spread style={styles.owner}>
-            <Note icon="person-outline" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="soft"
+              numberOfLines={1}
+              style={styles.shrinks}
+            >
               {order.owner.username}
-            </Note>
+            </Text>
             <TrustMark score={order.owner.trustScore} />
           </Row>
         )}

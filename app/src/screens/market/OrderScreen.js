@@ -80,10 +80,11 @@ const OrderScreen = ({ route, navigation }) => {
           <Comments
             targetType="order"
             targetId={orderId}
+            commentCount={order.commentCount}
             canComment={order.status !== 'hidden'}
           />
           <Text variant="caption" color="soft" centered>
-            {t('market.order.noPayments')}
+            {t('market.order.noPayments')} {t('market.order.caution')}
           </Text>
         </>
       )}

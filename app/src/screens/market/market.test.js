@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { postOrder } from '../../../../server/testing/orders';
-import { choose, openApp, press } from '../../testing/app';
+import { choose, openApp, press, type } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';
 
@@ -51,6 +51,22 @@ describe('with orders', () => {
     expect(device.prompts).toEqual([]);
   });
 
+  test('the sheet’s filters show over the list, where a tap removes each', async () => {
+    await openApp({ link: 'mercado' });
+    await screen.findByText('Papa de Ambato');
+    await press('Filtros');
+    await choose('Cultivo', 'papa', /^Papa: todas/);
+    await type('Cantidad mínima', '500');
+    await press('Ver anuncios');
+    await screen.findByText('Ningún anuncio coincide');
+
+    await press('Quitar el filtro: 500 quintales o más');
+    await screen.findByText('Papa de Ambato');
+    expect(screen.queryByText('Maíz & soya #2')).toBeNull();
+    await press('Quitar el filtro: Papa: todas las variedades');
+    expect(await screen.findByText('Maíz & soya #2')).toBeOnTheScreen();
+  });
+
   test('location is asked for in context, and brings distances and the map', async () => {
     device.position = { latitude: -1.0286, longitude: -79.4635 };
     await openApp({ link: 'mercado' });
@@ -86,7 +102,7 @@ describe('with orders', () => {
     await press('Mensaje');
   };
 
-  test('Message opens WhatsApp with the number and the whole title', async () => {
+  test('Message opens WhatsApp with the number, her username and the whole title', async () => {
     await message();
     await waitFor(() => expect(device.openedLinks).toHaveLength(1));
     const { protocol, searchParams } = new URL(device.openedLinks[0]);
@@ -94,7 +110,7 @@ describe('with orders', () => {
       'whatsapp:',
       '593990000001',
     ]);
-    expect(searchParams.get('text')).toContain('«Maíz & soya #2»');
+    expect(searchParams.get('text')).toMatch(/soy luis .*«Maíz & soya #2»/);
   });
 
   test('acceptance check 9: without the messaging app, Message opens the dialer', async () => {

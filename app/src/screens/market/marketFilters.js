@@ -15,11 +15,12 @@ export const NO_FILTERS = {
   radiusKm: '',
 };
 
-const minimumKg = ({ minimum, minimumUnit }) =>
-  quantityInKg({
-    quantity: parseAmount(minimum, QUANTITY).value,
-    unit: minimumUnit,
-  });
+export const minimumOf = ({ minimum, minimumUnit }) => ({
+  quantity: parseAmount(minimum, QUANTITY).value,
+  unit: minimumUnit,
+});
+
+const minimumKg = filters => quantityInKg(minimumOf(filters));
 
 /** How many of the sheet's filters narrow the list. */
 export const countFilters = (filters, position) =>

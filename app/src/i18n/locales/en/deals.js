@@ -146,7 +146,7 @@ export default {
   },
   recent: {
     title: 'Recent deals',
-    counted: '{{date}} · added {{points}} points',
+    counted: '{{date}} · +{{points}} points',
     uncounted: '{{date}} · added nothing: same person within 30 days',
     caveat:
       'Each deal is confirmed by its two parties. Feria sees neither the delivery nor the payment.',

@@ -79,6 +79,8 @@ export default {
     anyPlace: 'All of Ecuador',
     wholeProvince: 'The whole province',
     minimum: 'Minimum quantity',
+    atLeast: '{{amount}} or more',
+    remove: 'Remove the filter: {{label}}',
     unit: 'Unit',
     distance: 'Maximum distance',
     anyDistance: 'Any',
@@ -117,6 +119,7 @@ export default {
     partners_other: '{{deals}} with {{count}} people',
     noDeals: 'No confirmed deals yet',
     noPayments: 'Feria takes no commission and handles no payments.',
+    caution: 'Do not pay or deliver in advance to someone you do not know.',
     notices: {
       pending_completion: 'This order has a deal waiting to be confirmed.',
       completed: 'This order ended in a deal.',
@@ -128,7 +131,7 @@ export default {
     message: 'Message',
     call: 'Call',
     greeting:
-      'Hello, I saw your order “{{title}}” on Feria and I am interested. {{link}}',
+      'Hello, I am {{username}} on Feria. I saw your order “{{title}}” and I am interested. {{link}}',
     number: 'This is {{username}}’s number.',
   },
   owner: {

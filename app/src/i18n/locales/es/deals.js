@@ -148,7 +148,7 @@ export default {
   },
   recent: {
     title: 'Tratos recientes',
-    counted: '{{date}} · sumó {{points}} puntos',
+    counted: '{{date}} · +{{points}} puntos',
     uncounted: '{{date}} · no sumó: misma persona antes de 30 días',
     caveat:
       'Cada trato lo confirman las dos personas. Feria no ve la entrega ni el pago.',

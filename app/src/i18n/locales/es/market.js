@@ -84,6 +84,8 @@ export default {
     anyPlace: 'Todo el Ecuador',
     wholeProvince: 'Toda la provincia',
     minimum: 'Cantidad mínima',
+    atLeast: '{{amount}} o más',
+    remove: 'Quitar el filtro: {{label}}',
     unit: 'Unidad',
     distance: 'Distancia máxima',
     anyDistance: 'Cualquiera',
@@ -125,6 +127,7 @@ export default {
     partners_other: '{{deals}} con {{count}} personas',
     noDeals: 'Aún sin tratos confirmados',
     noPayments: 'Feria no cobra comisión ni maneja pagos.',
+    caution: 'No pagues ni entregues nada por adelantado a quien no conoces.',
     notices: {
       pending_completion: 'Este anuncio tiene un trato por confirmar.',
       completed: 'Este anuncio ya terminó en un trato.',
@@ -136,7 +139,7 @@ export default {
     message: 'Mensaje',
     call: 'Llamar',
     greeting:
-      'Hola, vi tu anuncio «{{title}}» en Feria y me interesa. {{link}}',
+      'Hola, soy {{username}} en Feria. Vi tu anuncio «{{title}}» y me interesa. {{link}}',
     number: 'Este es el número de {{username}}.',
   },
   owner: {
