@@ -5,9 +5,16 @@ import { isInView, project } from './viewport';
 // Farther out than this, a pin could not be told from its canton.
 const PINS_FROM_SCALE = 0.005;
 
-// A cluster is named after its first canton, and everyone knows where a province's capital is.
-const isCapital = ({ canton }) => canton.endsWith('01');
-const byProminence = (a, b) => isCapital(b) - isCapital(a) || b.count - a.count;
+// A cluster stands at its first canton. Everyone knows where a capital is, so it comes with its whole province's count.
+const byProminence = cantons => {
+  const ofProvince = {};
+  for (const { canton, count } of cantons) {
+    const capital = `${cantonByCode(canton).province}01`;
+    ofProvince[capital] = (ofProvince[capital] ?? 0) + count;
+  }
+  const weightOf = ({ canton, count }) => ofProvince[canton] ?? count;
+  return [...cantons].sort((a, b) => weightOf(b) - weightOf(a));
+};
 
 const areTouching = (a, b, { scale }) =>
   Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) / scale < TOUCH;
@@ -19,7 +26,7 @@ const areTouching = (a, b, { scale }) =>
  */
 export const placeMarkers = ({ cantons, pins }, viewport, size) => {
   const markers = [];
-  for (const { canton, count, newestId } of [...cantons].sort(byProminence)) {
+  for (const { canton, count, newestId } of byProminence(cantons)) {
     const place = cantonByCode(canton);
     const neighbour = markers.find(marker =>
       areTouching(marker, place, viewport),
