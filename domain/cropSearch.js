@@ -56,6 +56,10 @@ const SOUNDS_ALIKE = [
     sounds.length > 0 && sounds.every(sound => name.sound.includes(sound)),
 ];
 
+// Every one of MATCHES needs this much in one of the names, and a glance for it rules out most crops.
+const clueOf = ({ words, squashed }) =>
+  (squashed.length < MIN_FRAGMENT ? ' ' : '') + words[0].replace(/e?s$/, '');
+
 /** Lower is closer. Of two equal matches, the one on the name that the reader sees wins. */
 const distance = (query, names, matches) =>
   Math.min(
@@ -65,6 +69,13 @@ const distance = (query, names, matches) =>
     }),
   );
 
+const closestFirst = (entries, query, matches) =>
+  entries
+    .map(({ crop, names }) => ({ crop, at: distance(query, names, matches) }))
+    .filter(({ at }) => at !== NO_MATCH)
+    .sort((a, b) => a.at - b.at)
+    .map(({ crop }) => crop);
+
 export const cropName = (crop, language) =>
   language === 'en' ? crop.nameEn : crop.nameEs;
 
@@ -73,29 +84,26 @@ export const cropName = (crop, language) =>
  * are read once here, so that a keystroke only compares. Equal matches keep the order of `crops`.
  */
 export const createCropSearch = (crops, language) => {
-  const entries = crops.map(crop => ({
-    crop,
-    names: [
-      ...new Set([
-        cropName(crop, language),
-        crop.nameEs,
-        crop.nameEn,
-        ...crop.aliases,
-      ]),
-    ].map(readText),
-  }));
-
-  const find = (query, matches) =>
-    entries
-      .map(({ crop, names }) => ({ crop, at: distance(query, names, matches) }))
-      .filter(({ at }) => at !== NO_MATCH)
-      .sort((a, b) => a.at - b.at)
-      .map(({ crop }) => crop);
+  const entries = crops.map(crop => {
+    const spellings = new Set([
+      cropName(crop, language),
+      crop.nameEs,
+      crop.nameEn,
+      ...crop.aliases,
+    ]);
+    const names = [...spellings].map(readText);
+    const pieces = names.flatMap(({ words, squashed }) => [...words, squashed]);
+    return { crop, names, allText: ` ${pieces.join(' ')}` };
+  });
 
   return text => {
     const query = readQuery(text);
     if (query.squashed === '') return crops;
-    const found = find(query, MATCHES);
-    return found.length > 0 ? found : find(query, SOUNDS_ALIKE);
+    const clue = clueOf(query);
+    const likely = entries.filter(({ allText }) => allText.includes(clue));
+    const found = closestFirst(likely, query, MATCHES);
+    return found.length > 0
+      ? found
+      : closestFirst(entries, query, SOUNDS_ALIKE);
   };
 };

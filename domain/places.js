@@ -1,17 +1,19 @@
 import { PLACES_TABLE } from './placesTable.js';
-import { compareText, fold, squash } from './text.js';
+import { fold, sortedByName, squash } from './text.js';
 
-const ENTRIES = PLACES_TABLE.trim()
-  .split('\n')
-  .map(line => {
-    const [heading, point, seat, ...aliases] = line.split(';');
-    const [, code, name] = /^(\d+) (.+)$/.exec(heading);
-    if (!point) return { code, name };
-    const [lat, lng] = point.split(' ').map(Number);
-    const province = code.slice(0, 2);
-    return { code, name, province, seat: seat || name, aliases, lat, lng };
-  })
-  .sort((a, b) => compareText(fold(a.name), fold(b.name)));
+const readPlace = line => {
+  const [heading, point, seat, ...aliases] = line.split(';');
+  const [, code, name] = /^(\d+) (.+)$/.exec(heading);
+  if (!point) return { code, name };
+  const [lat, lng] = point.split(' ').map(Number);
+  const province = code.slice(0, 2);
+  return { code, name, province, seat: seat || name, aliases, lat, lng };
+};
+
+const ENTRIES = sortedByName(
+  PLACES_TABLE.trim().split('\n').map(readPlace),
+  place => place.name,
+);
 
 /** `{ code, name }`, by name. */
 export const PROVINCES = ENTRIES.filter(entry => !entry.province);
@@ -43,18 +45,28 @@ export const namesOf = ({ name, seat = name, aliases = [] }) => [
   ...new Set([name, seat, ...aliases]),
 ];
 
+const spell = text => ({ spaced: ` ${fold(text)}`, squashed: squash(text) });
+
+// Worked out at the first search and kept, so that a keystroke only compares.
+const spellings = new Map();
+const spellingsOf = place => {
+  if (!spellings.has(place)) spellings.set(place, namesOf(place).map(spell));
+  return spellings.get(place);
+};
+
 const RANKS = [
-  (name, query) => squash(name) === squash(query),
-  (name, query) => squash(name).startsWith(squash(query)),
-  (name, query) => ` ${fold(name)}`.includes(` ${fold(query)}`),
+  (name, query) => name.squashed === query.squashed,
+  (name, query) => name.squashed.startsWith(query.squashed),
+  (name, query) => name.spaced.includes(query.spaced),
 ];
 
 /** The provinces or cantons among `places` that a typed name, seat or alias finds, best first. */
-export const searchPlaces = (query, places = CANTONS) => {
+export const searchPlaces = (text, places = CANTONS) => {
+  const query = spell(text);
   const matches = RANKS.flatMap(matchesName => [
-    ...places.filter(place => matchesName(place.name, query)),
+    ...places.filter(place => matchesName(spellingsOf(place)[0], query)),
     ...places.filter(place =>
-      namesOf(place).some(name => matchesName(name, query)),
+      spellingsOf(place).some(name => matchesName(name, query)),
     ),
   ]);
   return [...new Set(matches)];

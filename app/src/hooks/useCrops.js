@@ -1,5 +1,5 @@
 import { createCropSearch, cropName } from '@feria/domain/cropSearch';
-import { fold } from '@feria/domain/text';
+import { sortedByName } from '@feria/domain/text';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useCropsQuery } from '../store/crops';
@@ -15,10 +15,7 @@ const ONLY_THE_CROPS = {
 const catalogueOf = weakMapMemoize((items, language) => {
   const byId = new Map(items.map(crop => [crop.id, crop]));
   return {
-    crops: items
-      .map(crop => ({ crop, key: fold(cropName(crop, language)) }))
-      .sort((a, b) => (a.key < b.key ? -1 : 1))
-      .map(({ crop }) => crop),
+    crops: sortedByName(items, crop => cropName(crop, language)),
     cropById: id => byId.get(id),
     nameOf: id => (byId.has(id) ? cropName(byId.get(id), language) : ''),
   };
