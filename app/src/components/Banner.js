@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH, useColors } from '../theme';
 import Icon from './Icon';
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },
 });
 
-export default Banner;
+export default memo(Banner);

@@ -1,14 +1,50 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from './Icon';
 import ListRow from './ListRow';
-import SearchBar from './SearchBar';
+import MatchList from './search/MatchList';
+import SearchBar from './search/SearchBar';
+import SearchScope, { useSearch } from './search/SearchScope';
 import Sheet from './Sheet';
 import Text from './Text';
 
-const FOLLOW_TOP = { disabled: true };
+const LEAST_ROW_HEIGHT = 48;
+
+const Option = memo(({ value, label, detail, isChosen, onChoose }) => (
+  <ListRow
+    title={label}
+    subtitle={detail}
+    right={
+      isChosen && <Icon name="checkmark-circle" size={24} color="accent" />
+    }
+    onPress={() => onChoose(value)}
+  />
+));
+
+const Options = ({ search, value, onChoose }) => {
+  const { t } = useTranslation();
+  const options = search(useSearch().text);
+  return (
+    <MatchList
+      items={options}
+      renderItem={option => (
+        <Option
+          {...option}
+          isChosen={option.value === value}
+          onChoose={onChoose}
+        />
+      )}
+      leastRowHeight={LEAST_ROW_HEIGHT}
+      top={
+        options.length === 0 && (
+          <Text color="soft">{t('common.noMatches')}</Text>
+        )
+      }
+      style={styles.list}
+    />
+  );
+};
 
 /** One choice from a long list. `search(text)` gives the options, each `{ value, label, detail? }`, for what is typed. */
 const ChoiceSheet = ({
@@ -20,46 +56,18 @@ const ChoiceSheet = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-
-  const renderOption = ({ item: option }) => (
-    <ListRow
-      title={option.label}
-      subtitle={option.detail}
-      right={
-        option.value === value ? (
-          <Icon name="checkmark-circle" size={24} color="accent" />
-        ) : (
-          false
-        )
-      }
-      onPress={() => {
-        onChoose(option.value);
-        onClose();
-      }}
-    />
-  );
-
+  const choose = chosen => {
+    onChoose(chosen);
+    onClose();
+  };
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchBar
-          plain
-          label={searchLabel ?? t('common.search')}
-          value={text}
-          onChange={setText}
-        />
-      </View>
-      <FlashList
-        key={text}
-        data={search(text)}
-        renderItem={renderOption}
-        keyExtractor={option => String(option.value)}
-        maintainVisibleContentPosition={FOLLOW_TOP}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<Text color="soft">{t('common.noMatches')}</Text>}
-      />
+      <SearchScope>
+        <View style={styles.search}>
+          <SearchBar plain label={searchLabel ?? t('common.search')} />
+        </View>
+        <Options search={search} value={value} onChoose={choose} />
+      </SearchScope>
     </Sheet>
   );
 };

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isTabRoot } from '../navigation/routes';
-import { RADIUS, SPACE, themedStyles } from '../theme';
+import { MAX_TEXT_SCALE, RADIUS, SPACE, themedStyles } from '../theme';
 import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
-
-// The header does not scroll, so its text grows less than the page's, to leave the page room.
-export const MAX_TEXT_SCALE = 1.3;
 
 /** The green top of every screen. `actions` are IconButtons with `onHeader`; `children` go under the title. */
 const Header = ({ title, subtitle, actions, children }) => {

@@ -1,4 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { useColors } from '../theme';
 
 /** Always beside a text or inside a labelled control, so screen readers pass over it. */
@@ -15,4 +16,4 @@ const Icon = ({ name, size = 20, color = 'soft', style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

@@ -4,10 +4,10 @@ import Row from './Row';
 import Text from './Text';
 
 /** A small icon and a caption: a place, a date, a hint. */
-const Note = ({ icon, color = 'soft', children, style, ...textProps }) => (
-  <Row gap={4} style={[styles.note, style]}>
+const Note = ({ icon, color = 'soft', children, style, ...props }) => (
+  <Row {...props} gap={4} style={[styles.note, style]}>
     <Icon name={icon} size={15} color={color} style={styles.icon} />
-    <Text variant="caption" color={color} style={styles.text} {...textProps}>
+    <Text variant="caption" color={color} style={styles.text}>
       {children}
     </Text>
   </Row>

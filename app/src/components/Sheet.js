@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseOnLeaving } from '../hooks/useCloseOnLeaving';
-import { MAX_WIDTH, RADIUS, SPACE, themedStyles } from '../theme';
+import {
+  MAX_TEXT_SCALE,
+  MAX_WIDTH,
+  RADIUS,
+  SPACE,
+  themedStyles,
+} from '../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
@@ -25,7 +31,7 @@ const Sheet = ({ title, onClose, footer, tall, children }) => {
             variant="title"
             role="heading"
             aria-level={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={styles.tall}
           >
             {title}

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Modal } from 'react-native';
-import { openApp, press } from '../testing/app';
+import { openApp, press, type } from '../testing/app';
 import { device } from '../testing/device';
 import { withServer } from '../testing/server';
 
@@ -47,6 +47,17 @@ describe("Android's Back", () => {
     expect(heading('Filtros')).toBeOnTheScreen();
     await pressBack();
     expect(heading('Filtros')).toBeNull();
+  });
+
+  test('closes a search of the prices', async () => {
+    await openApp({ link: 'precios' });
+    await type('Buscar cultivo', 'mora');
+    await screen.findByText('Mora de Castilla');
+
+    await pressBack();
+    expect(screen.getByLabelText('Buscar cultivo')).toHaveDisplayValue('');
+    expect(screen.getByRole('radio', { name: 'Todos' })).toBeChecked();
+    expect(exitApp).not.toHaveBeenCalled();
   });
 
   test('answers no to a dialog', async () => {

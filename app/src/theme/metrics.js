@@ -37,5 +37,8 @@ export const SPACE = { page: 16, gap: 12 };
 /** The least height of anything that can be tapped. */
 export const TOUCH = 44;
 
+/** How far text may grow where it cannot scroll or wrap: in a header, on a chart or a map. */
+export const MAX_TEXT_SCALE = 1.3;
+
 /** The app's width in a wide window. */
 export const MAX_WIDTH = 480;

@@ -43,7 +43,7 @@ const Field = ({
       {error ? (
         // On a phone only a View can be a live region.
         <View aria-live="polite">
-          <Note icon="alert-circle" color="danger" role="alert">
+          <Note icon="alert-circle" color="danger" accessible role="alert">
             {format.error(error)}
           </Note>
         </View>

@@ -6,9 +6,9 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import ListPage from '../../components/ListPage';
 import Page from '../../components/Page';
-import SearchBar from '../../components/SearchBar';
+import SearchBar from '../../components/search/SearchBar';
+import SearchScope from '../../components/search/SearchScope';
 import Segments from '../../components/Segments';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../hooks/useUser';
 import {
@@ -36,11 +36,9 @@ const renderEntry = entry => {
   return <Entry key={entry.id} entry={entry} />;
 };
 
-const ModeratorLists = () => {
+const ModeratorLists = ({ username }) => {
   const { t } = useTranslation();
   const [tab, setTab] = useState('queue');
-  const [typed, setTyped] = useState('');
-  const username = useDebounced(canonical(typed));
   const isQueue = tab === 'queue';
   const queue = useAdminQueueInfiniteQuery(undefined, { skip: !isQueue });
   const history = useAdminHistoryInfiniteQuery({ username }, { skip: isQueue });
@@ -60,14 +58,7 @@ const ModeratorLists = () => {
             value={tab}
             onChange={setTab}
           />
-          {!isQueue && (
-            <SearchBar
-              plain
-              label={t('admin.search')}
-              value={typed}
-              onChange={setTyped}
-            />
-          )}
+          {!isQueue && <SearchBar plain label={t('admin.search')} />}
           {!isQueue && username !== '' && <BadgeHolder username={username} />}
         </Column>
       }
@@ -86,7 +77,13 @@ const ModeratorLists = () => {
 const AdminScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  if (useUser().isAdmin) return <ModeratorLists />;
+  const [searched, setSearched] = useState('');
+  if (useUser().isAdmin)
+    return (
+      <SearchScope onPause={setSearched}>
+        <ModeratorLists username={canonical(searched)} />
+      </SearchScope>
+    );
   return (
     <Page header={<Header title={t('admin.title')} />}>
       <EmptyState

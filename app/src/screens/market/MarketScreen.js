@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CreateButton from '../../components/CreateButton';
-import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import ListPage from '../../components/ListPage';
-import SearchBar from '../../components/SearchBar';
-import { useDebounced } from '../../hooks/useDebounced';
+import SearchBar from '../../components/search/SearchBar';
+import SearchScope from '../../components/search/SearchScope';
 import { useAllowedPosition } from '../../hooks/usePosition';
 import { useOrdersInfiniteQuery } from '../../store/orders';
 import FilterSheet from './FilterSheet';
 import MapPage from './map/MapPage';
 import MarketControls from './MarketControls';
 import { countFilters, NO_FILTERS, toQuery } from './marketFilters';
+import NoOrders from './NoOrders';
 import OrderCard from './OrderCard';
 import { useDistances } from './useDistances';
 
@@ -22,23 +22,19 @@ const MarketScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const position = useAllowedPosition();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [typed, setTyped] = useState('');
+  const [words, setWords] = useState('');
   const [sort, setSort] = useState('newest');
   const [isFiltering, setIsFiltering] = useState(false);
   const [wantsMap, setWantsMap] = useState(false);
 
   const showsMap = wantsMap && Boolean(position);
-  const search = { words: useDebounced(typed), position };
+  const search = { words, position };
   const listQuery = toQuery(filters, { ...search, sort });
   const query = useOrdersInfiniteQuery(listQuery, { skip: showsMap });
   const orders = useDistances(query, position);
   const count = countFilters(filters, position);
 
   const change = changes => setFilters({ ...filters, ...changes });
-  const clear = () => {
-    setFilters(NO_FILTERS);
-    setTyped('');
-  };
   const showCanton = place => {
     change({ place });
     setWantsMap(false);
@@ -66,12 +62,7 @@ const MarketScreen = ({ navigation }) => {
         subtitle={t('market.subtitle')}
         actions={mapButton}
       >
-        <SearchBar
-          label={t('market.search')}
-          value={typed}
-          onChange={setTyped}
-          action={filterButton}
-        />
+        <SearchBar label={t('market.search')} action={filterButton} />
       </Header>
     ),
     top: (
@@ -83,17 +74,11 @@ const MarketScreen = ({ navigation }) => {
         onSort={showsMap ? null : setSort}
       />
     ),
-    empty: (
-      <EmptyState
-        title={t('market.empty.title')}
-        text={t('market.empty.text')}
-        action={{ label: t('market.empty.clear'), onPress: clear }}
-      />
-    ),
+    empty: <NoOrders onClear={() => setFilters(NO_FILTERS)} />,
   };
 
   return (
-    <>
+    <SearchScope onPause={setWords}>
       {showsMap ? (
         <MapPage
           {...page}
@@ -125,7 +110,7 @@ const MarketScreen = ({ navigation }) => {
           onClose={() => setIsFiltering(false)}
         />
       )}
-    </>
+    </SearchScope>
   );
 };
 

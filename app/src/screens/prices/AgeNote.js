@@ -1,12 +1,11 @@
 import { isOutdated } from '@feria/domain/prices';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Note from '../../components/Note';
 import Text from '../../components/Text';
+import { useSeriesText } from './useSeriesText';
 
 /** A caption about a series' latest price, behind a clock when that may be outdated. */
 const AgeNote = ({ series, text }) => {
-  const { t } = useTranslation();
+  const { outdated } = useSeriesText();
   if (!isOutdated(series.latestDate, Date.now()))
     return (
       <Text variant="caption" color="soft">
@@ -14,9 +13,14 @@ const AgeNote = ({ series, text }) => {
       </Text>
     );
   return (
-    <View accessible role="img" aria-label={`${text}. ${t('prices.outdated')}`}>
-      <Note icon="time-outline">{text}</Note>
-    </View>
+    <Note
+      icon="time-outline"
+      accessible
+      role="img"
+      aria-label={`${text}. ${outdated}`}
+    >
+      {text}
+    </Note>
   );
 };
 

@@ -6,7 +6,13 @@ import { G, Text as SvgText } from 'react-native-svg';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../i18n/dotted';
-import { FONTS, RADIUS, themedStyles, useColors } from '../../theme';
+import {
+  FONTS,
+  MAX_TEXT_SCALE,
+  RADIUS,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import ChartDrawing from './ChartDrawing';
 import { layOutChart, nearestDot, priceTicks } from './chartLayout';
 import { useChartSummary } from './useChartSummary';
@@ -14,7 +20,6 @@ import { useSeriesText } from './useSeriesText';
 
 const HEIGHT = 176;
 const LABEL_SIZE = 13;
-const MAX_TEXT_SCALE = 1.3;
 // A character's usual width, as a share of the font's size.
 const CHARACTER = 0.58;
 

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import Price from '../../components/Price';
-import Row from '../../components/Row';
 import { useFontScale } from '../../components/scalable';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import AgeNote from './AgeNote';
 import ChangeBadge from './ChangeBadge';
+import { useSeriesText } from './useSeriesText';
 
 // With less room than this, the figures move under the words.
 const LEAST_WORDS_WIDTH = 104;
@@ -23,38 +22,39 @@ const PriceLine = ({
   onPress,
   children,
 }) => {
-  const { t } = useTranslation();
+  const text = useSeriesText();
   return (
-    <Frame onPress={onPress}>
-      <Row wrap>
-        <Column
-          style={[
-            styles.words,
-            { flexBasis: LEAST_WORDS_WIDTH * useFontScale() },
-          ]}
-        >
-          <Text variant="strong">{title}</Text>
-          {detail && (
-            <Text variant="caption" color="soft">
-              {detail}
-            </Text>
-          )}
-          <AgeNote series={series} text={note} />
-          {children}
-        </Column>
-        <Column gap={4} style={styles.figures}>
-          <Price
-            dollars={series.latestPrice}
-            suffix={t(`market.per.${unit}`)}
-          />
-          <ChangeBadge change={series.changePct} style={styles.change} />
-        </Column>
-      </Row>
+    <Frame onPress={onPress} style={styles.line}>
+      <Column
+        style={[
+          styles.words,
+          { flexBasis: LEAST_WORDS_WIDTH * useFontScale() },
+        ]}
+      >
+        <Text variant="strong">{title}</Text>
+        {detail && (
+          <Text variant="caption" color="soft">
+            {detail}
+          </Text>
+        )}
+        <AgeNote series={series} text={note} />
+        {children}
+      </Column>
+      <Column gap={4} style={styles.figures}>
+        <Price dollars={series.latestPrice} suffix={text.per(unit)} />
+        <ChangeBadge change={series.changePct} style={styles.change} />
+      </Column>
     </Frame>
   );
 };
 
 const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
   words: { flexGrow: 1, flexShrink: 1 },
   figures: { marginLeft: 'auto', alignItems: 'flex-end' },
   change: { alignSelf: 'flex-end' },

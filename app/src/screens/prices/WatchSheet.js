@@ -53,9 +53,7 @@ const WatchSheet = ({ cropId, series, allSeries, watch, onClose }) => {
       finish('saved');
     },
   });
-  // A failure is told in a toast, which the open sheet would hide.
-  const stop = async () =>
-    (await unwatchCrop(cropId)) ? finish('stopped') : onClose();
+  const stop = async () => (await unwatchCrop(cropId)) && finish('stopped');
 
   const footer = (
     <Column gap={8}>

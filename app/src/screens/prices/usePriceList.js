@@ -1,7 +1,7 @@
-import { isLocal } from '@feria/domain/priceSeries';
+import { provinceByCode } from '@feria/domain/places';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useCrops, useCropSearch } from '../../hooks/useCrops';
+import { useCrops } from '../../hooks/useCrops';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCropsQuery } from '../../store/crops';
 import { selectSettings } from '../../store/settings';
@@ -20,34 +20,14 @@ const useProvinceQuery = () => {
   return { query, province, isBehind };
 };
 
-/** The rows of the Prices screen: what a search finds, closest first, or else a category's crops under headings. */
-export const usePriceList = ({ text, category }) => {
+/** The priced crops, from the nearest to her province to the farthest: in `sections`, and all together in `crops`. */
+export const usePriceList = () => {
   const { query, province, isBehind } = useProvinceQuery();
-  const { crops } = useCrops();
-
-  const sections = useMemo(
-    () => sectionsOf(crops, province),
-    [crops, province],
-  );
-  const nearestFirst = useMemo(
-    () => sections.flatMap(({ members }) => members),
-    [sections],
-  );
-  const search = useCropSearch(nearestFirst);
-
-  const sectionRows = ({ id, members }) => {
-    const shown = members.filter(
-      crop => !category || crop.category === category,
-    );
-    return shown.length > 0 ? [{ type: 'heading', id }, ...shown] : [];
-  };
-
-  return {
-    query,
-    province,
-    isBehind,
-    crops: nearestFirst,
-    hasLocalPrices: crops.some(crop => isLocal(crop, province)),
-    rows: text.trim() ? search(text) : sections.flatMap(sectionRows),
-  };
+  const byName = useCrops().crops;
+  const arranged = useMemo(() => {
+    const sections = sectionsOf(byName, province);
+    return { sections, crops: sections.flatMap(({ members }) => members) };
+  }, [byName, province]);
+  const provinceName = provinceByCode(province)?.name ?? 'Ecuador';
+  return { query, province, provinceName, isBehind, ...arranged };
 };

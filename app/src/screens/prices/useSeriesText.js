@@ -1,14 +1,14 @@
 import { formatPeriod } from '@feria/domain/prices';
 import { KG_PER_UNIT, kgToPounds } from '@feria/domain/units';
-import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFormat } from '../../hooks/useFormat';
+import i18n from '../../i18n';
 import { dotted } from '../../i18n/dotted';
 import { ENGLISH_PLACES } from './englishPlaces';
 
-/** Words for a series, or for a listed crop, which carries its headline series' fields. */
-export const useSeriesText = () => {
-  const { t } = useTranslation();
-  const { language, number } = useFormat();
+// Every row of a list looks up the same few words, and i18next takes longer over one than React over the row's text.
+const textIn = weakMapMemoize(({ language, number }) => {
+  const t = weakMapMemoize(i18n.getFixedT(language));
   const level = series => t(`prices.levels.${series.level}`);
   const place = series =>
     (language === 'en' && ENGLISH_PLACES[series.place]) || series.place;
@@ -17,10 +17,15 @@ export const useSeriesText = () => {
     place,
     where: series => dotted(level(series), place(series)),
     publisher: series => t(`prices.publishers.${series.publisher}`),
+    per: unit => t(`market.per.${unit}`),
+    outdated: t('prices.outdated'),
     // A quintal is known by its two decimals; other packs are only about that heavy.
     weight: kg =>
       `${number(kg, kg === KG_PER_UNIT.quintal ? 2 : 1)}\u00a0kg (${number(kgToPounds(kg), 1)}\u00a0lb)`,
     period: (series, date = series.latestDate) =>
       formatPeriod(date, series.frequency, language),
   };
-};
+});
+
+/** Words for a series, or for a listed crop, which carries its headline series' fields. */
+export const useSeriesText = () => textIn(useFormat());

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Avatar from '../../components/Avatar';
 import Column from '../../components/Column';
-import Header, { MAX_TEXT_SCALE } from '../../components/Header';
+import Header from '../../components/Header';
 import Text from '../../components/Text';
-import { SPACE, TOUCH } from '../../theme';
+import { MAX_TEXT_SCALE, SPACE, TOUCH } from '../../theme';
 
 const LINE = { centered: true, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 

@@ -17,6 +17,7 @@ export default {
   seeMore: 'See more',
   loading: 'Loading',
   search: 'Search',
+  closeSearch: 'Close the search',
   clearSearch: 'Clear the search',
   choose: 'Choose',
   noMatches: 'We found nothing by that name.',

@@ -17,6 +17,7 @@ export default {
   seeMore: 'Ver más',
   loading: 'Cargando',
   search: 'Buscar',
+  closeSearch: 'Cerrar la búsqueda',
   clearSearch: 'Borrar la búsqueda',
   choose: 'Elegir',
   noMatches: 'No encontramos nada con ese nombre.',

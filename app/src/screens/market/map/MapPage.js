@@ -6,7 +6,7 @@ import Text from '../../../components/Text';
 import Unloaded, { hasAnswer } from '../../../components/Unloaded';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useOrderMapQuery } from '../../../store/orders';
-import { RADIUS, SPACE, themedStyles } from '../../../theme';
+import { MAX_TEXT_SCALE, RADIUS, SPACE, themedStyles } from '../../../theme';
 import OrderMap from './OrderMap';
 
 /** The marketplace with the map where the list was. */
@@ -53,7 +53,7 @@ const MapPage = ({
           variant="caption"
           color="soft"
           centered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {t('market.map.approximate')}
         </Text>

@@ -1,0 +1,37 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
+
+const PAUSE_MS = 350;
+
+const SearchContext = createContext(null);
+
+/** `{ text, setText, isOpen }` of the SearchScope around. Touching its field opens a search, and null text closes it. */
+export const useSearch = () => useContext(SearchContext);
+
+/**
+ * Holds the text of the SearchBar inside it, so that a letter draws again only the parts that read it. `onPause` gets
+ * the text when typing stops, which makes one request to the server and not one a letter.
+ */
+const SearchScope = ({ onPause, children }) => {
+  const [typed, setText] = useState(null);
+  const search = useMemo(
+    () => ({ text: typed ?? '', setText, isOpen: typed !== null }),
+    [typed],
+  );
+
+  const pause = useEffectEvent(() => onPause?.(search.text));
+  useEffect(() => {
+    const timer = setTimeout(() => pause(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  return <SearchContext value={search}>{children}</SearchContext>;
+};
+
+export default SearchScope;
