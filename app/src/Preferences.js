@@ -13,7 +13,7 @@ const Preferences = ({ children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useLayoutEffect(() => {
-    i18n.changeLanguage(language);
+    if (language !== i18n.language) i18n.changeLanguage(language);
   }, [language]);
   useLayoutEffect(() => {
     applyColorScheme(theme);

@@ -11,6 +11,9 @@ import Unloaded, { hasAnswer } from './Unloaded';
 // Otherwise new items at the top would arrive out of sight.
 const FOLLOW_TOP = { disabled: true };
 
+// A screenful in one pass. FlashList would otherwise draw and measure the first rows two at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
+
 const keyOf = item => `${item.type ?? ''}${item.id}`;
 const typeOf = item => item.type;
 
@@ -59,6 +62,7 @@ const List = ({
       keyExtractor={keyOf}
       getItemType={typeOf}
       maintainVisibleContentPosition={FOLLOW_TOP}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       // In a browser, keyboardDismissMode would also close the keyboard when a search scrolls the list back.
       onScrollBeginDrag={Keyboard.dismiss}

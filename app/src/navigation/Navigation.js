@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { showToast } from '../components/ToastHost';
-import { useCrops } from '../hooks/useCrops';
 import LiveNotifications from '../screens/notifications/LiveNotifications';
 import { selectHasExpired } from '../store/session';
 import { themedStyles, useColors, useScheme } from '../theme';
@@ -49,12 +48,6 @@ const ClearOfSides = ({ children }) => {
   return <View style={[useStyles().frame, sides]}>{children}</View>;
 };
 
-// Whichever tab opens, prices load at launch, so that they are there when the signal is not.
-const PricesAtLaunch = () => {
-  useCrops();
-  return null;
-};
-
 const Navigation = () => {
   const [isReady, setIsReady] = useState(false);
   const theme = useNavigationTheme();
@@ -69,7 +62,6 @@ const Navigation = () => {
       <ClearOfSides>
         <Tabs />
       </ClearOfSides>
-      <PricesAtLaunch />
       {isReady && <SignInOnExpiry />}
       {isReady && <LiveNotifications />}
     </NavigationContainer>

@@ -4,6 +4,9 @@ import { selectSettings } from './settings';
 const watchUrl = cropId => `/crops/${cropId}/watch`;
 
 export const {
+  endpoints: {
+    crops: { initiate: loadCrops },
+  },
   useCropsQuery,
   usePriceHistoryQuery,
   useWatchesQuery,

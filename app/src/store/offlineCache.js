@@ -9,6 +9,11 @@ const answerRestored = createAction('offlineCache/answerRestored');
 /** Drops every loaded and kept answer. */
 export const answersDistrusted = createAction('offlineCache/answersDistrusted');
 
+/** Dispatching it gives a promise, which resolves when the query last started shows its kept answer. */
+export const keptAnswersAwaited = createAction(
+  'offlineCache/keptAnswersAwaited',
+);
+
 const QUERY = `${api.reducerPath}/executeQuery`;
 
 const firstPageOf = data =>
@@ -71,9 +76,13 @@ export const offlineCache = ({ dispatch, getState }) => {
     shelf.remove(name => name === gone);
   };
 
+  let restoring = Promise.resolve();
+
   return next => action => {
+    if (keptAnswersAwaited.match(action)) return restoring;
     const result = next(action);
-    if (action.type === `${QUERY}/pending`) restore(action.meta.arg);
+    if (action.type === `${QUERY}/pending`)
+      restoring = restore(action.meta.arg);
     if (action.type === `${QUERY}/fulfilled`) keep(action);
     if (action.type === `${QUERY}/rejected` && action.payload?.status === 404)
       forget(action.meta.arg);
