@@ -33,6 +33,7 @@ export const routeTable = ({ order, post, comment, deal, partner, ...scene }) =>
 
     'POST /auth/register': [anyone(201), { body: { email, password: PASSWORD, username: 'nueva', roles: ['buyer'] } }],
     'POST /auth/login': [anyone(), { body: { email: 'carla@example.com', password: PASSWORD } }],
+    'GET /support': [anyone()],
     'POST /auth/logout': [signedIn(204)],
     'GET /me': [signedIn(200)],
     'PATCH /me': [signedIn(200), { body: { displayName: 'Finca Nueva', province: '12' } }],
