@@ -2,8 +2,9 @@
 const SPACER = '[\\s.()\\-\\u200b-\\u2015\\u202a-\\u202e\\u2060-\\u2069]';
 const SPACERS = new RegExp(SPACER, 'g');
 
-// Full-width digits and marks, and the circled and bold digits of "fancy text" keyboards.
-const STYLED = /[\uff08-\uff19\u2460-\u2468\u24ea]|\ud835[\udfce-\udfff]/g;
+// Full-width digits and marks, and the circled and bold digits of "fancy text" keyboards. One circled digit is a bullet.
+const STYLED =
+  /[\uff08-\uff19]|[\u2460-\u2468\u24ea]{2,}|\ud835[\udfce-\udfff]/g;
 
 const unstyled = text => text.replace(STYLED, sign => sign.normalize('NFKC'));
 
@@ -44,7 +45,8 @@ const digits = count => `(?:${GAP}\\d){${count}}`;
 
 const DAY_AND_MONTH = '(?:[0-2]?\\d|3[01])[-./ ](?:0?[1-9]|1[0-2])';
 const WITH_DECIMALS = '\\d{1,2}[.,]\\d\\d';
-const LIKE_FIGURE = '(?:9\\d\\d?|[1-9]\\d?[05])';
+const ROUND_FIGURE = '(?:[5-9]\\d?|1[0-2])[05]';
+const LIKE_FIGURE = `(?:9\\d\\d?|${ROUND_FIGURE})`;
 const UNIT =
   '(?:kg|kilo|lb|libra|qq|quintal|tonelada|caja|saco|racimo|usd|d[oó]lar)(?:e?s)?\\b';
 
@@ -56,6 +58,7 @@ const LOOKALIKES = [
   `${WITH_DECIMALS}(?: -)? ${WITH_DECIMALS}(?![.,]\\d)`,
   // "900 950 980 kg". The figures must be round or alike, since "991 234 567 cajas" may well be a phone.
   `9\\d\\d?(?:${MARK}{1,4}${LIKE_FIGURE}){2,3} ?${UNIT}`,
+  `9[05](?: ${ROUND_FIGURE}){3}`,
 ];
 
 const PHONE_FORMS = [

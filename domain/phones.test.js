@@ -146,6 +146,7 @@ test('prices, quantities and dates stay', () => {
     'Horario 07.00 - 12.00 - 14.00',
     'Novillos de 900 950 980 kg, o 912-934-987 Libras',
     'Salieron 95 100 80 60 cajas y 950/875/800 qq',
+    'Precios por saco: 95 100 90 85',
     'Ferias el 9 10 11 12 13 de marzo',
     '① １００ quintales ② ２５００００ kg',
   ];
@@ -176,6 +177,13 @@ test('a phone is masked in full-width, bold or circled digits', () => {
     assert.equal(maskPhones(`50 m² al ${phone}…`), '50 m² al ••••••••••…');
 });
 
+test('a circled bullet is no digit of the phone or the figure beside it', () => {
+  assert.equal(
+    maskPhones('①50 qq al ②099 123 4567③'),
+    '①50 qq al ②••••••••••③',
+  );
+});
+
 test('a mobile without its 0 is masked in each usual grouping, even before a unit', () => {
   const phones = [
     '99 123 45 67',
@@ -183,6 +191,7 @@ test('a mobile without its 0 is masked in each usual grouping, even before a uni
     '99 123 4567',
     '9 9123 4567',
     '991 234 567',
+    '991 250 345',
     '900950980',
     '0900 950 980',
     '+593 900 950 980',
