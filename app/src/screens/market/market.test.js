@@ -67,6 +67,21 @@ describe('with orders', () => {
     expect(await screen.findByText('Maíz & soya #2')).toBeOnTheScreen();
   });
 
+  test('a filter on a family of crops outlasts her session', async () => {
+    const user = await server.signUp('marta');
+    await openApp({ link: 'mercado', user });
+    await press('Filtros');
+    await choose('Cultivo', 'papa', /^Papa: todas/);
+    await press('Ver anuncios');
+    await screen.findByText('Papa de Ambato');
+
+    await user.post('/auth/logout');
+    await screen.findByLabelText('Contraseña');
+    await press('Volver');
+    await press('Quitar el filtro: Papa: todas las variedades');
+    expect(await screen.findByText('Maíz & soya #2')).toBeOnTheScreen();
+  });
+
   test('location is asked for in context, and brings distances and the map', async () => {
     device.position = { latitude: -1.0286, longitude: -79.4635 };
     await openApp({ link: 'mercado' });

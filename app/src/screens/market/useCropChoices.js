@@ -18,7 +18,9 @@ export const useCropChoices = () => {
   const textOf = choice => {
     if (!choice.startsWith(FAMILY)) return nameOf(choice);
     const [variety] = varietiesOf(choice.replace(FAMILY, ''));
-    return t('market.filters.family', { name: familyName(variety, language) });
+    return variety
+      ? t('market.filters.family', { name: familyName(variety, language) })
+      : '';
   };
 
   /** The crops as options, with each family of several ahead of its first variety. */
