@@ -14,18 +14,21 @@ const AccountForm = ({
   above,
   below,
   children,
-}) => (
-  <Form form={form}>
-    <Page
-      header={<Header title={title} subtitle={subtitle} />}
-      footer={isLong && <SubmitButton {...submit} />}
-    >
-      {above}
-      <Card gap={14}>{children}</Card>
-      {!isLong && <SubmitButton {...submit} />}
-      {below}
-    </Page>
-  </Form>
-);
+}) => {
+  const button = <SubmitButton {...submit} />;
+  return (
+    <Form form={form}>
+      <Page
+        header={<Header title={title} subtitle={subtitle} />}
+        footer={isLong && button}
+      >
+        {above}
+        <Card gap={14}>{children}</Card>
+        {!isLong && button}
+        {below}
+      </Page>
+    </Form>
+  );
+};
 
 export default AccountForm;

@@ -2,19 +2,16 @@ import { formatPhone } from '@feria/domain/phones';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { showDialog } from '../../components/DialogHost';
-import { useAction } from '../../hooks/useAction';
 import { openMessage } from '../../services/contact';
 import { useLazySupportQuery } from '../../store/account';
 
 /** Feria sends no mail, so a new password comes from the operator. This leads to them, if they have given a number. */
 const ForgotPassword = ({ email }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.forgot' });
-  const [askForSupport, isAsking] = useAction(useLazySupportQuery);
+  const [askForSupport, { isFetching }] = useLazySupportQuery();
 
   const explain = async () => {
-    const answer = await askForSupport();
-    if (!answer) return;
-    const { phone } = answer.data;
+    const phone = (await askForSupport()).data?.phone;
     const wantsChat = await showDialog({
       icon: 'key-outline',
       title: t('title'),
@@ -34,7 +31,7 @@ const ForgotPassword = ({ email }) => {
       small
       kind="quiet"
       label={t('title')}
-      busy={isAsking}
+      busy={isFetching}
       onPress={explain}
     />
   );

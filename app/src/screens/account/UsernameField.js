@@ -11,7 +11,6 @@ const UsernameField = props => {
   const suggestion = suggestUsername(value);
   return (
     <Column gap={6}>
-      {' '}
       <TextField
         name="username"
         label={t('account.fields.username')}

@@ -72,6 +72,13 @@ test('a forgotten password leads to a chat with the operator that names her emai
   );
 });
 
+test('with no signal, a forgotten password is still explained', async () => {
+  device.setOnline(false);
+  await openApp({ link: 'entrar' });
+  await press('¿Olvidaste tu contraseña?');
+  await see(/Feria no envía correos/);
+});
+
 test('a wrong current password shows under its field, and she stays signed in', async () => {
   await openApp({ link: 'ajustes/clave', user: await server.signUp('pedro') });
   await type('Contraseña actual', 'no es esta');
