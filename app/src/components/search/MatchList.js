@@ -38,7 +38,10 @@ const MatchList = ({ items, renderItem, leastRowHeight, top, style }) => {
       onScrollBeginDrag={Keyboard.dismiss}
       onScroll={drawAhead}
       scrollEventThrottle={50}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A screen under another may be given no height.
+      onLayout={({ nativeEvent }) =>
+        setHeight(nativeEvent.layout.height || height)
+      }
       contentContainerStyle={style}
     >
       {top}

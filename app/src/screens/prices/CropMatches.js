@@ -11,8 +11,8 @@ import { SPACE } from '../../theme';
 import CropLine from './CropLine';
 import OutdatedNotice from './OutdatedNotice';
 
-// A card of three lines, and the gap under it.
-const LEAST_ROW_HEIGHT = 110;
+// A card of three lines in the smallest system text, and the gap under it.
+const LEAST_ROW_HEIGHT = 100;
 
 const renderCrop = crop => <CropLine as={Card} crop={crop} />;
 

@@ -1,5 +1,5 @@
 import { CROP_CATEGORIES } from '@feria/domain/cropCategories';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Chips from '../../components/Chips';
@@ -11,9 +11,8 @@ import CropLine from './CropLine';
 import OutdatedNotice from './OutdatedNotice';
 
 /** The crops of a `list` of usePriceList, or those of one category, under headings and a `notice`. */
-const CropSections = ({ list, notice }) => {
+const CropSections = ({ list, notice, category, onCategory }) => {
   const { t } = useTranslation();
-  const [category, setCategory] = useState(null);
   const province = list.provinceName;
 
   const isShown = crop => !category || crop.category === category;
@@ -45,7 +44,7 @@ const CropSections = ({ list, notice }) => {
           label: t(`prices.categories.${value ?? 'all'}`),
         }))}
         value={category}
-        onChange={setCategory}
+        onChange={onCategory}
       />
       {notice}
       <OutdatedNotice crops={list.crops.filter(isShown)} />

@@ -14,12 +14,20 @@ import ProvinceNotice from './ProvinceNotice';
 import ProvinceSheet from './ProvinceSheet';
 import { usePriceList } from './usePriceList';
 
-const Crops = ({ list, notice }) =>
-  useSearch().isOpen && list.crops.length > 0 ? (
+const Crops = ({ list, notice }) => {
+  const { isOpen } = useSearch();
+  const [category, setCategory] = useState(null);
+  return isOpen && list.crops.length > 0 ? (
     <CropMatches crops={list.crops} notice={notice} />
   ) : (
-    <CropSections list={list} notice={notice} />
+    <CropSections
+      list={list}
+      notice={notice}
+      category={category}
+      onCategory={setCategory}
+    />
   );
+};
 
 const PricesScreen = () => {
   const { t } = useTranslation();

@@ -106,11 +106,17 @@ test('a province chosen with no signal keeps the last prices, and loads when the
   await see('Productor · Los Ríos');
 });
 
-test('a category keeps only its crops', async () => {
+test('a category keeps only its crops, a search looks through all, and the category is there after it', async () => {
   await openApp({ link: 'precios' });
   await press('Tubérculos');
   await see('Papa superchola');
   expect(screen.queryByText('Cacao CCN-51 seco')).toBeNull();
+
+  await type('Buscar cultivo', 'cacao');
+  await see('Cacao CCN-51 seco');
+  await press('Borrar la búsqueda');
+  await press('Cerrar la búsqueda');
+  expect(screen.getByRole('radio', { name: 'Tubérculos' })).toBeChecked();
 });
 
 test('she watches the price that she is looking at, with an alert, and later stops', async () => {
