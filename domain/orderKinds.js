@@ -37,7 +37,7 @@ export const ORDER_KINDS = {
 
 export const KINDS = Object.keys(ORDER_KINDS);
 
-/** The marketplace's chips: sell, buy, rent and job. */
+/** The marketplace's filters: sell, buy, rent and job. */
 export const KIND_FILTERS = [
   ...new Set(KINDS.map(kind => ORDER_KINDS[kind].filter)),
 ];

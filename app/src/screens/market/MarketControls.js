@@ -1,4 +1,3 @@
-import { KIND_FILTERS } from '@feria/domain/orderKinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,9 @@ import { dotted } from '../../i18n/dotted';
 import ActiveFilters from './ActiveFilters';
 import { usePlaceChoices } from './usePlaceChoices';
 
+// A small phone shows four chips, and a worker looking for a job should not have to scroll to hers.
+const KINDS_SHOWN = ['sell', 'buy', 'job', 'rent'];
+
 /** The kind chips, the place, and the sort, which without a position is the offer to find one. */
 const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
   const { t } = useTranslation();
@@ -19,7 +21,7 @@ const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
   const [locate, isLocating] = useLocate();
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
 
-  const kinds = KIND_FILTERS.map(kind => ({
+  const kinds = KINDS_SHOWN.map(kind => ({
     value: kind,
     label: t(`market.kindFilters.${kind}`),
   }));
