@@ -40,7 +40,7 @@ const DealOrder = ({ deal }) => {
 
   const order = query.currentData;
   // The order reloads a moment after each step of the deal, which already tells its status.
-  const status = ORDER_STATUS_IN[deal.status];
+  const status = order.status !== 'hidden' && ORDER_STATUS_IN[deal.status];
   return <OrderCard showStatus order={status ? { ...order, status } : order} />;
 };
 
