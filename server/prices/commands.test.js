@@ -69,7 +69,7 @@ test('a market that Feria does not list is named in the report', async t => {
   );
   assert.match(
     stdout,
-    /2 added.*\n {2}new market, line 3: "Quitto"\..*\n {2}dry run/,
+    /2 added.*\n {2}unlisted market, line 3: "Quitto"\..*\n {2}dry run/,
   );
 });
 

@@ -33,7 +33,7 @@ const describeUnknown = product => {
 };
 
 const describeMarket = market =>
-  `new market, ${describeName(market)}. It gets a series of its own, so check its spelling`;
+  `unlisted market, ${describeName(market)}. It gets a series of its own, so check its spelling`;
 
 const describeSheet = ({ name, layout, problem }) =>
   `sheet ${quote(name)}: ${layout ?? `passed over, as ${problem}`}`;
