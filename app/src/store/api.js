@@ -54,17 +54,16 @@ export const createRequest =
     headers: { 'Idempotency-Key': requestKey },
   });
 
-/** The `onQueryStarted` of a mutation whose answer is what the query `endpointName` gives for its id. */
-export const showsAnswerIn =
-  endpointName =>
-  (_argument, { dispatch, queryFulfilled }) =>
+/** A mutation's `onQueryStarted`. On success it dispatches what each of `updates` makes of the answer and the argument. */
+export const whenSaved =
+  (...updates) =>
+  (argument, { dispatch, queryFulfilled }) =>
     queryFulfilled.then(
-      ({ data }) =>
-        dispatch(
-          api.util.upsertQueryEntries([
-            { endpointName, arg: data.id, value: data },
-          ]),
-        ),
+      ({ data }) => updates.forEach(update => dispatch(update(data, argument))),
       // The button that asked shows the failure.
       () => {},
     );
+
+/** An update for `whenSaved`, where the answer is what the query `endpointName` gives for its id. */
+export const showAnswerIn = endpointName => value =>
+  api.util.upsertQueryEntries([{ endpointName, arg: value.id, value }]);

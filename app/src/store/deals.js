@@ -1,4 +1,4 @@
-import { api, KEPT_OFFLINE, pagedList, showsAnswerIn } from './api';
+import { api, KEPT_OFFLINE, pagedList, showAnswerIn, whenSaved } from './api';
 import { useListedMeanwhile } from './listedItems';
 
 const RECENT_DEALS = 3;
@@ -7,7 +7,7 @@ const RECENT_DEALS = 3;
 const dealStep = query => ({
   query,
   invalidatesTags: ['Deal', 'Order', 'Profile'],
-  onQueryStarted: showsAnswerIn('deal'),
+  onQueryStarted: whenSaved(showAnswerIn('deal')),
 });
 
 const dealsApi = api.injectEndpoints({

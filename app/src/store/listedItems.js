@@ -9,9 +9,12 @@ const typeOf = item => {
   return item?.answerBy ? 'deal' : item?.type;
 };
 
-const findItem = (data, { targetType, targetId }) =>
-  (data?.pages?.flatMap(page => page.items) ?? [data]).find(
-    item => typeOf(item) === targetType && item.id === targetId,
+const isTarget = (item, { targetType, targetId }) =>
+  typeOf(item) === targetType && item.id === targetId;
+
+const findItem = (data, target) =>
+  (data?.pages?.flatMap(page => page.items) ?? [data]).find(item =>
+    isTarget(item, target),
   );
 
 /** Until `query` answers, the copy in a loaded list stands in, so that its screen opens at once and offline. */
@@ -28,17 +31,25 @@ export const useListedMeanwhile = (query, target) => {
   return { ...query, currentData: findItem(data, target), fulfilledTimeStamp };
 };
 
-const changeListed = (target, change) => (dispatch, getState) =>
+const changeLoaded = change => (dispatch, getState) =>
   api.util
     .selectInvalidatedBy(getState(), ['Post', 'Order'])
     .forEach(({ endpointName, originalArgs }) =>
-      dispatch(
-        api.util.updateQueryData(endpointName, originalArgs, data => {
-          const item = findItem(data, target);
-          if (item) change(item);
-        }),
-      ),
+      dispatch(api.util.updateQueryData(endpointName, originalArgs, change)),
     );
+
+const changeListed = (target, change) =>
+  changeLoaded(data => {
+    const item = findItem(data, target);
+    if (item) change(item);
+  });
+
+/** Takes a deleted order or post out of the loaded lists, seconds before they have reloaded. */
+export const removeFromLists = target =>
+  changeLoaded(data => {
+    for (const page of data?.pages ?? [])
+      page.items = page.items.filter(item => !isTarget(item, target));
+  });
 
 /** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
 export const addToCommentCount = (target, change) =>

@@ -1,4 +1,4 @@
-import { api, pagedList } from './api';
+import { api, pagedList, whenSaved } from './api';
 
 const resolve =
   data =>
@@ -62,11 +62,7 @@ export const {
     moderate: build.mutation({
       query: ({ action, entry }) => REQUESTS[action](entry),
       invalidatesTags: ['Admin', 'Order', 'Post', 'Comment', 'Profile'],
-      onQueryStarted: ({ entry }, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          () => dispatch(dropFromQueue(entry)),
-          () => {},
-        ),
+      onQueryStarted: whenSaved((_answer, { entry }) => dropFromQueue(entry)),
     }),
   }),
 });

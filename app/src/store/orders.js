@@ -3,18 +3,19 @@ import {
   createRequest,
   KEPT_OFFLINE,
   pagedList,
-  showsAnswerIn,
+  showAnswerIn,
+  whenSaved,
 } from './api';
-import { showOnCards, useListedMeanwhile } from './listedItems';
+import {
+  removeFromLists,
+  showOnCards,
+  useListedMeanwhile,
+} from './listedItems';
 
 const change = query => ({
   query,
   invalidatesTags: ['Order'],
-  onQueryStarted: async (argument, lifecycle) => {
-    showsAnswerIn('order')(argument, lifecycle);
-    const { data } = await lifecycle.queryFulfilled.catch(() => ({}));
-    if (data) lifecycle.dispatch(showOnCards(data));
-  },
+  onQueryStarted: whenSaved(showAnswerIn('order'), showOnCards),
 });
 
 export const {
@@ -58,6 +59,9 @@ export const {
     deleteOrder: build.mutation({
       query: id => ({ url: `/orders/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Order', 'Deal'],
+      onQueryStarted: whenSaved((_answer, targetId) =>
+        removeFromLists({ targetType: 'order', targetId }),
+      ),
     }),
     contactOwner: build.mutation({
       query: id => ({ url: `/orders/${id}/contact`, method: 'POST' }),

@@ -3,9 +3,10 @@ import {
   createRequest,
   KEPT_OFFLINE,
   pagedList,
-  showsAnswerIn,
+  showAnswerIn,
+  whenSaved,
 } from './api';
-import { useListedMeanwhile } from './listedItems';
+import { removeFromLists, useListedMeanwhile } from './listedItems';
 
 export const FOLLOWED_NEWS = { type: 'Post', id: 'followed' };
 
@@ -33,11 +34,14 @@ const postsApi = api.injectEndpoints({
     createPost: build.mutation({
       query: createRequest('/posts'),
       invalidatesTags: (_post, error) => (error ? [] : ['Post']),
-      onQueryStarted: showsAnswerIn('post'),
+      onQueryStarted: whenSaved(showAnswerIn('post')),
     }),
     deletePost: build.mutation({
       query: ({ id }) => ({ url: `/posts/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Post', 'Profile'],
+      onQueryStarted: whenSaved((_answer, { id }) =>
+        removeFromLists({ targetType: 'post', targetId: id }),
+      ),
     }),
   }),
 });

@@ -89,6 +89,19 @@ test('a like shows at once, and is taken back with the reason when it is refused
   expect(screen.getByRole('checkbox', { name: 'Me gusta' })).not.toBeChecked();
 });
 
+test('a deleted post leaves the feed before it has reloaded', async () => {
+  const user = await server.signUp('olga');
+  await publish(user, { text: 'Se queda' });
+  await publish(user, { text: 'Me equivoqué' });
+  await openApp({ user });
+  await press(/Me equivoqué/);
+  await press('Eliminar la publicación');
+  device.fateOf = ({ path }) => path === '/feed' && 'dropped';
+  await press('Eliminar');
+  await shown('Se queda');
+  await gone('Me equivoqué');
+});
+
 test("a comment sent twice shows once, under its post and in the feed's count, until she deletes it", async () => {
   const user = await server.signUp('juan');
   await publish(user, { text: '¿Quién seca cacao?' });

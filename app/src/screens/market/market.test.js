@@ -82,6 +82,19 @@ describe('with orders', () => {
     expect(await screen.findByText('Maíz & soya #2')).toBeOnTheScreen();
   });
 
+  test('a deleted order leaves the list before it has reloaded', async () => {
+    const user = await server.signUp('hilda');
+    await postOrder(user, { title: 'Ya vendido' });
+    await openApp({ link: 'mercado', user });
+    await press(/Ya vendido/);
+    await press('Eliminar');
+    await screen.findByText('¿Eliminar el anuncio?');
+    device.fateOf = ({ path }) => path === '/orders' && 'dropped';
+    fireEvent.press(screen.getAllByRole('button', { name: 'Eliminar' }).at(-1));
+    await screen.findByText('Papa de Ambato');
+    expect(screen.queryByText('Ya vendido')).toBeNull();
+  });
+
   test('location is asked for in context, and brings distances and the map', async () => {
     device.position = { latitude: -1.0286, longitude: -79.4635 };
     await openApp({ link: 'mercado' });
