@@ -52,6 +52,15 @@ export const layoutProblems = () => {
       }),
     );
 
+  const cutsItsHint = input => {
+    const { font, paddingLeft, paddingRight } = getComputedStyle(input);
+    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    pen.font = font;
+    const room =
+      input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    return pen.measureText(input.placeholder).width > room + SLACK;
+  };
+
   const isSmall = control => {
     const { width, height } = control.getBoundingClientRect();
     return Math.min(width, height) < TOUCH - SLACK;
@@ -70,6 +79,7 @@ export const layoutProblems = () => {
       'is cut': isCut,
       'breaks a word': breaksAWord,
     }),
+    ...find('input:placeholder-shown', { 'cuts its hint': cutsItsHint }),
     ...find(
       'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]',
       { 'is too small to tap': isSmall },

@@ -1,5 +1,6 @@
 import { MAX_TEXT_SCALE, RADIUS, themedStyles, TOUCH } from '../../theme';
 import Icon from '../Icon';
+import Ornament from '../Ornament';
 import Row from '../Row';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -14,7 +15,9 @@ const SearchBar = ({ label, action, plain }) => {
   const ink = plain ? 'text' : 'onHeader';
   return (
     <Row gap={4} style={[styles.bar, plain && styles.plain]}>
-      <Icon name="search" color={ink} />
+      <Ornament>
+        <Icon name="search" color={ink} />
+      </Ornament>
       <SearchInput label={label} plain={plain} />
       {action && (
         <Touchable

@@ -50,8 +50,10 @@ const SubjectCard = ({ isKindFixed, suggestedTitle }) => {
         name="title"
         label={t('orderForm.title')}
         optional={isProduce(values.kind)}
-        placeholder={
-          suggestedTitle || t(`orderForm.titleExamples.${values.kind}`)
+        hint={
+          suggestedTitle
+            ? t('orderForm.blankTitle', { title: suggestedTitle })
+            : t(`orderForm.titleExamples.${values.kind}`)
         }
       />
     </Card>

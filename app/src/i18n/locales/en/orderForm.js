@@ -5,6 +5,7 @@ export default {
   kind: 'What do you want to post?',
   kinds: { job: 'Hiring' },
   title: 'Title',
+  blankTitle: 'Left empty, it reads “{{title}}”.',
   titleExamples: {
     sell: 'E.g. Dry cacao, ready to deliver',
     buy: 'E.g. Hard maize for feed',

@@ -5,6 +5,7 @@ export default {
   kind: '¿Qué quieres publicar?',
   kinds: { job: 'Ofrezco trabajo' },
   title: 'Título',
+  blankTitle: 'Si lo dejas vacío, saldrá «{{title}}».',
   titleExamples: {
     sell: 'Ej.: Cacao seco, listo para entregar',
     buy: 'Ej.: Maíz duro para balanceado',
