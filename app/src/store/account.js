@@ -1,15 +1,13 @@
-import { api, KEPT_OFFLINE } from './api';
+import { api, KEPT_OFFLINE, whenSaved } from './api';
 import { request } from './request';
 import { selectUser, signedOut, userUpdated } from './session';
 
 const sending = (method, url) => data => ({ method, url, data });
 
-const storeUser = async (_argument, { queryFulfilled, dispatch, getState }) => {
-  const { data: user } = await queryFulfilled.catch(() => ({}));
+const storeUser = whenSaved(user => (dispatch, getState) => {
   // A slow answer can arrive after someone else has signed in.
-  if (user && user.id === selectUser(getState())?.id)
-    dispatch(userUpdated(user));
-};
+  if (user.id === selectUser(getState())?.id) dispatch(userUpdated(user));
+});
 
 // A name and a photo also show beside all that she has posted.
 const outdatedBy = (user, _error, changes) =>

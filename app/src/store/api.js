@@ -44,6 +44,12 @@ export const pagedList = url => ({
   },
 });
 
+/** Takes items out of a paged list's loaded answer, inside `updateQueryData`. */
+export const dropFromPages = (pages, isDropped) => {
+  for (const page of pages)
+    page.items = page.items.filter(item => !isDropped(item));
+};
+
 /** The axios config of a create that is safe to send twice. */
 export const createRequest =
   url =>
@@ -54,13 +60,13 @@ export const createRequest =
     headers: { 'Idempotency-Key': requestKey },
   });
 
-/** A mutation's `onQueryStarted`. On success it dispatches what each of `updates` makes of the answer and the argument. */
+/** An `onQueryStarted`. On success it dispatches what each of `updates` makes of the answer and the argument. */
 export const whenSaved =
   (...updates) =>
   (argument, { dispatch, queryFulfilled }) =>
     queryFulfilled.then(
       ({ data }) => updates.forEach(update => dispatch(update(data, argument))),
-      // The button that asked shows the failure.
+      // Whoever asked shows the failure.
       () => {},
     );
 

@@ -1,4 +1,11 @@
-import { api, createRequest, KEPT_OFFLINE, pagedList, whenSaved } from './api';
+import {
+  api,
+  createRequest,
+  dropFromPages,
+  KEPT_OFFLINE,
+  pagedList,
+  whenSaved,
+} from './api';
 import { addToCommentCount } from './listedItems';
 
 /** Shows a comment that was just added or deleted in its loaded list and in the counts. */
@@ -10,13 +17,13 @@ const showChange =
       targetType: comment.targetType,
       targetId: comment.targetId,
     };
-    const isOther = ({ id }) => id !== comment.id;
+    const isIt = ({ id }) => id === comment.id;
     const { patches } = dispatch(
       api.util.updateQueryData('comments', target, ({ pages }) => {
         // A refresh may have brought the change already.
-        const isListed = pages.some(page => !page.items.every(isOther));
+        const isListed = pages.some(page => page.items.some(isIt));
         if (isListed === isAdded) return;
-        for (const page of pages) page.items = page.items.filter(isOther);
+        dropFromPages(pages, isIt);
         if (isAdded) pages[0].items.unshift(comment);
         pages[0].total += change;
       }),

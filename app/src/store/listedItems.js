@@ -1,7 +1,7 @@
 // An order, a post or one of her deals as it stands in the lists that are already loaded.
 import { KINDS } from '@feria/domain/orderKinds';
 import { useSelector } from 'react-redux';
-import { api } from './api';
+import { api, dropFromPages } from './api';
 
 // Only the feed names its items' type; elsewhere an order is known by its kind, and her own deal by its deadline.
 const typeOf = item => {
@@ -46,10 +46,9 @@ const changeListed = (target, change) =>
 
 /** Takes a deleted order or post out of the loaded lists, seconds before they have reloaded. */
 export const removeFromLists = target =>
-  changeLoaded(data => {
-    for (const page of data?.pages ?? [])
-      page.items = page.items.filter(item => !isTarget(item, target));
-  });
+  changeLoaded(data =>
+    dropFromPages(data?.pages ?? [], item => isTarget(item, target)),
+  );
 
 /** Changes the count on every loaded card of an order or post; reloading its lists would lose her place in them. */
 export const addToCommentCount = (target, change) =>

@@ -1,4 +1,4 @@
-import { api, pagedList, whenSaved } from './api';
+import { api, dropFromPages, pagedList, whenSaved } from './api';
 
 const resolve =
   data =>
@@ -33,12 +33,9 @@ const REQUESTS = {
 
 // The queue takes seconds to reload over 3G, during which an answered entry could be answered again.
 const dropFromQueue = ({ id, type }) =>
-  api.util.updateQueryData('adminQueue', undefined, ({ pages }) => {
-    for (const page of pages)
-      page.items = page.items.filter(
-        item => item.id !== id || item.type !== type,
-      );
-  });
+  api.util.updateQueryData('adminQueue', undefined, ({ pages }) =>
+    dropFromPages(pages, item => item.id === id && item.type === type),
+  );
 
 export const {
   useAdminHistoryInfiniteQuery,
