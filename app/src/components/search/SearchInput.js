@@ -1,13 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 import { FONTS, MAX_TEXT_SCALE, themedStyles, useColors } from '../../theme';
 import IconButton from '../IconButton';
-import { ScalableInput, useFontScale } from '../scalable';
+import { ScalableInput } from '../scalable';
 import { useSearch } from './SearchScope';
-
-// In dp at the usual text size. On a narrower screen, or beside the cross, only one word fits in the field.
-const LEAST_WIDTH_FOR_LABEL = 300;
 
 /** As in Android's own search field, the cross clears the text, or closes a search that has none. */
 const Cross = memo(({ hasText, setText, color }) => {
@@ -27,11 +24,8 @@ const Cross = memo(({ hasText, setText, color }) => {
 });
 
 /** The part of a SearchBar that changes with the text. */
-const SearchInput = ({ label, plain }) => {
-  const { t } = useTranslation();
+const SearchInput = ({ label, hint, openHint, plain }) => {
   const { text, setText, isOpen } = useSearch();
-  const scale = Math.min(useFontScale(), MAX_TEXT_SCALE);
-  const isNarrow = useWindowDimensions().width / scale < LEAST_WIDTH_FOR_LABEL;
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -39,7 +33,7 @@ const SearchInput = ({ label, plain }) => {
       <ScalableInput
         role="searchbox"
         aria-label={label}
-        placeholder={isOpen || isNarrow ? t('common.search') : label}
+        placeholder={isOpen ? openHint : hint}
         placeholderTextColor={plain ? colors.soft : colors.onHeaderSoft}
         value={text}
         onChangeText={setText}
