@@ -1,3 +1,4 @@
+import { KIND_FILTERS } from '@feria/domain/orderKinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,8 +12,8 @@ import { dotted } from '../../i18n/dotted';
 import ActiveFilters from './ActiveFilters';
 import { usePlaceChoices } from './usePlaceChoices';
 
-// A small phone shows four chips, and a worker looking for a job should not have to scroll to hers.
-const KINDS_SHOWN = ['sell', 'buy', 'job', 'rent'];
+// Rentals go last: a small phone shows four chips, and a worker looking for a job should not have to scroll to hers.
+const KINDS_SHOWN = [...KIND_FILTERS.filter(kind => kind !== 'rent'), 'rent'];
 
 /** The kind chips, the place, and the sort, which without a position is the offer to find one. */
 const MarketControls = ({ filters, onChange, position, sort, onSort }) => {
