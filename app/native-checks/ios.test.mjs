@@ -38,7 +38,7 @@ test('both platforms use one app id and one component name', () => {
   ]);
 });
 
-test('a scene makes the window, without which Xcode 27’s builds do not launch', () => {
+test('a scene makes the window', () => {
   const { UISceneConfigurations: roles } = info.UIApplicationSceneManifest;
   const [name] = captures(scene, /class (\w+):.* UIWindowSceneDelegate/g);
   assert.equal(
@@ -54,7 +54,7 @@ test('a scene makes the window, without which Xcode 27’s builds do not launch'
   );
 });
 
-test('the pods’ resource bundles are raised to an iOS that Xcode 27 builds for', () => {
+test('the pods’ resource bundles are raised to React Native’s oldest iOS', () => {
   assert.match(
     read('ios/Podfile'),
     /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,

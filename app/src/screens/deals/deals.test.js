@@ -144,3 +144,13 @@ test('after seven days of silence the deal says that time ran out', async () => 
   await see('hugo no respondió en 7 días.');
   await see('Abierto');
 });
+
+test('a confirmed deal shows its owner that the order was hidden', async () => {
+  const [owner, partner] = await traders('oculta', 'socio');
+  const deal = await confirmedDeal(owner, partner);
+  const moderator = await server.signUpModerator('vigia');
+  await moderator.put(`/admin/orders/${deal.orderId}/hidden`);
+
+  await openApp({ link: `trato/${deal.id}`, user: owner });
+  await see('Oculto');
+});
