@@ -1,7 +1,7 @@
 import { fold } from './text.js';
 
-const NO_MATCH = Infinity;
 const MIN_FRAGMENT = 3;
+const ENDINGS = ['', 's', 'es'];
 
 // Letters that sound alike in Ecuador's Spanish, and so are often swapped: "sebolla", "arros", "avas".
 const bySound = squashed =>
@@ -27,7 +27,7 @@ const readQuery = text => {
 };
 
 const isWordOrPlural = (typed, word) =>
-  typed === word || typed === `${word}s` || typed === `${word}es`;
+  typed.startsWith(word) && ENDINGS.includes(typed.slice(word.length));
 
 const startsWord = (typed, word) =>
   word.startsWith(typed) || isWordOrPlural(typed, word);
@@ -56,25 +56,19 @@ const SOUNDS_ALIKE = [
     sounds.length > 0 && sounds.every(sound => name.sound.includes(sound)),
 ];
 
-// Every one of MATCHES needs this much in one of the names, and a glance for it rules out most crops.
+// Every one of MATCHES needs this much in the name, and a glance for it rules out most names.
 const clueOf = ({ words, squashed }) =>
   (squashed.length < MIN_FRAGMENT ? ' ' : '') + words[0].replace(/e?s$/, '');
 
-/** Lower is closer. Of two equal matches, the one on the name that the reader sees wins. */
-const distance = (query, names, matches) =>
-  Math.min(
-    ...names.map((name, position) => {
-      const tier = matches.findIndex(match => match(query, name));
-      return tier < 0 ? NO_MATCH : tier + (position > 0 ? 0.5 : 0);
-    }),
-  );
-
-const closestFirst = (entries, query, matches) =>
-  entries
-    .map(({ crop, names }) => ({ crop, at: distance(query, names, matches) }))
-    .filter(({ at }) => at !== NO_MATCH)
-    .sort((a, b) => a.at - b.at)
-    .map(({ crop }) => crop);
+/** The crops of the `names` that match. Of two equal matches, the one on the name that the reader sees comes first. */
+const closestFirst = (names, query, matches) => {
+  const places = matches.flatMap(() => [[], []]);
+  for (const name of names) {
+    const tier = matches.findIndex(match => match(query, name));
+    if (tier >= 0) places[2 * tier + (name.isShown ? 0 : 1)].push(name.crop);
+  }
+  return [...new Set(places.flat())];
+};
 
 export const cropName = (crop, language) =>
   language === 'en' ? crop.nameEn : crop.nameEs;
@@ -84,26 +78,26 @@ export const cropName = (crop, language) =>
  * are read once here, so that a keystroke only compares. Equal matches keep the order of `crops`.
  */
 export const createCropSearch = (crops, language) => {
-  const entries = crops.map(crop => {
+  const names = crops.flatMap(crop => {
     const spellings = new Set([
       cropName(crop, language),
       crop.nameEs,
       crop.nameEn,
       ...crop.aliases,
     ]);
-    const names = [...spellings].map(readText);
-    const pieces = names.flatMap(({ words, squashed }) => [...words, squashed]);
-    return { crop, names, allText: ` ${pieces.join(' ')}` };
+    return [...spellings].map((spelling, position) => {
+      const { words, squashed, sound } = readText(spelling);
+      const allText = ` ${words.join(' ')} ${squashed}`;
+      return { crop, isShown: position === 0, words, squashed, sound, allText };
+    });
   });
 
   return text => {
     const query = readQuery(text);
     if (query.squashed === '') return crops;
     const clue = clueOf(query);
-    const likely = entries.filter(({ allText }) => allText.includes(clue));
+    const likely = names.filter(({ allText }) => allText.includes(clue));
     const found = closestFirst(likely, query, MATCHES);
-    return found.length > 0
-      ? found
-      : closestFirst(entries, query, SOUNDS_ALIKE);
+    return found.length > 0 ? found : closestFirst(names, query, SOUNDS_ALIKE);
   };
 };

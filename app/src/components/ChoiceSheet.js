@@ -1,50 +1,38 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Icon from './Icon';
 import ListRow from './ListRow';
 import MatchList from './search/MatchList';
 import SearchBar from './search/SearchBar';
-import SearchScope, { useSearch } from './search/SearchScope';
+import SearchScope from './search/SearchScope';
 import Sheet from './Sheet';
 import Text from './Text';
+import { Word, Words } from './words';
 
 const LEAST_ROW_HEIGHT = 48;
 
-const Option = memo(({ value, label, detail, isChosen, onChoose }) => (
+const OptionLayout = memo(({ hasDetail, isChosen, onPress }) => (
   <ListRow
-    title={label}
-    subtitle={detail}
+    title={<Word name="label" />}
+    subtitle={hasDetail && <Word name="detail" />}
     right={
       isChosen && <Icon name="checkmark-circle" size={24} color="accent" />
     }
-    onPress={() => onChoose(value)}
+    onPress={onPress}
   />
 ));
 
-const Options = ({ search, value, onChoose }) => {
-  const { t } = useTranslation();
-  const options = search(useSearch().text);
-  return (
-    <MatchList
-      items={options}
-      renderItem={option => (
-        <Option
-          {...option}
-          isChosen={option.value === value}
-          onChoose={onChoose}
-        />
-      )}
-      leastRowHeight={LEAST_ROW_HEIGHT}
-      top={
-        options.length === 0 && (
-          <Text color="soft">{t('common.noMatches')}</Text>
-        )
-      }
-      style={styles.list}
+const Option = memo(({ value, label, detail, isChosen, onChoose }) => (
+  <Words value={{ label, detail }}>
+    <OptionLayout
+      hasDetail={Boolean(detail)}
+      isChosen={isChosen}
+      onPress={useLatestCallback(() => onChoose(value))}
     />
-  );
-};
+  </Words>
+));
 
 /** One choice from a long list. `search(text)` gives the options, each `{ value, label, detail? }`, for what is typed. */
 const ChoiceSheet = ({
@@ -63,18 +51,33 @@ const ChoiceSheet = ({
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchScope>
-        <View style={styles.search}>
+        <View style={styles.inset}>
           <SearchBar plain label={searchLabel ?? t('common.search')} />
         </View>
-        <Options search={search} value={value} onChoose={choose} />
+        <MatchList
+          search={search}
+          renderTop={options =>
+            options.length === 0 && (
+              <Text color="soft">{t('common.noMatches')}</Text>
+            )
+          }
+          renderItem={option => (
+            <Option
+              {...option}
+              isChosen={option.value === value}
+              onChoose={choose}
+            />
+          )}
+          leastRowHeight={LEAST_ROW_HEIGHT}
+          style={styles.inset}
+        />
       </SearchScope>
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: 20 },
-  list: { paddingHorizontal: 20, paddingVertical: 8 },
+  inset: { paddingHorizontal: 20 },
 });
 
 export default ChoiceSheet;

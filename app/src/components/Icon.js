@@ -2,12 +2,14 @@ import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { memo } from 'react';
 import { useColors } from '../theme';
 
-/** Always beside a text or inside a labelled control, so screen readers pass over it. */
-const Icon = ({ name, size = 20, color = 'soft', style }) => {
+/** Screen readers pass over it, unless it has a `label` because nothing beside it says the same. */
+const Icon = ({ name, label, size = 20, color = 'soft', style }) => {
   const colors = useColors();
   return (
     <Ionicons
-      aria-hidden
+      {...(label
+        ? { role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       name={name}
       size={size}
       color={colors[color] ?? color}

@@ -4,9 +4,22 @@ import Row from './Row';
 import Text from './Text';
 
 /** A small icon and a caption: a place, a date, a hint. */
-const Note = ({ icon, color = 'soft', children, style, ...props }) => (
+const Note = ({
+  icon,
+  iconLabel,
+  color = 'soft',
+  children,
+  style,
+  ...props
+}) => (
   <Row {...props} gap={4} style={[styles.note, style]}>
-    <Icon name={icon} size={15} color={color} style={styles.icon} />
+    <Icon
+      name={icon}
+      label={iconLabel}
+      size={15}
+      color={color}
+      style={styles.icon}
+    />
     <Text variant="caption" color={color} style={styles.text}>
       {children}
     </Text>

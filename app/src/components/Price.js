@@ -1,9 +1,9 @@
 import { useFormat } from '../hooks/useFormat';
 import Text from './Text';
 
-/** An amount in dollars, large, and after it in small type what it is for: "/quintal". */
-const Price = ({
-  dollars,
+/** An `amount`, large, and after it in small type what it is for: "/quintal". */
+export const PriceText = ({
+  amount,
   suffix,
   variant = 'price',
   color = 'accent',
@@ -15,11 +15,18 @@ const Price = ({
     maxFontSizeMultiplier={1.5}
     style={style}
   >
-    {useFormat().money(dollars)}
+    {amount}
     {Boolean(suffix) && (
-      <Text variant="caption" color="soft">{` ${suffix}`}</Text>
+      <Text variant="caption" color="soft">
+        {' '}
+        {suffix}
+      </Text>
     )}
   </Text>
+);
+
+const Price = ({ dollars, ...props }) => (
+  <PriceText amount={useFormat().money(dollars)} {...props} />
 );
 
 export default Price;

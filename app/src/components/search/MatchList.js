@@ -1,34 +1,60 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
-import { useSearch } from './SearchScope';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { SPACE } from '../../theme';
+import { useSearchText } from './SearchScope';
 
 const UNSCROLLED = { text: null, screens: 1 };
 
+/** The only part of a MatchList that a letter draws again. */
+const Matches = ({ search, renderTop, renderItem, countFor, onShown }) => {
+  const text = useSearchText();
+  const items = search(text);
+  useEffect(() => {
+    onShown(text);
+  }, [onShown, text]);
+  return (
+    <>
+      {renderTop(items)}
+      {items.slice(0, countFor(text)).map((item, place) => (
+        <Fragment key={place}>{renderItem(item)}</Fragment>
+      ))}
+    </>
+  );
+};
+
 /**
- * What a search finds, under `top`. Rows are at least `leastRowHeight` high, are drawn only as far down as she has
- * looked, and are reused for the next letter's `items`, so they must keep no state of their own.
+ * The items that `search(text)` finds, under `renderTop(items)`. Rows are at least `leastRowHeight` high, are drawn only
+ * as far down as she has looked, and are reused for the next letter's items, so they must keep no state of their own.
  * FlashList measures its rows again whenever they change, which on a slow phone takes longer than a keystroke may.
  */
-const MatchList = ({ items, renderItem, leastRowHeight, top, style }) => {
-  const { text } = useSearch();
+const MatchList = ({ leastRowHeight, style, ...props }) => {
   const scroller = useRef(null);
+  const shownText = useRef(null);
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [reach, setReach] = useState(UNSCROLLED);
-  const { screens } = reach.text === text ? reach : UNSCROLLED;
+  const screensFor = text => (reach.text === text ? reach : UNSCROLLED).screens;
   // One row more than fits, so that there is always something to scroll to.
-  const count = Math.floor((screens * height) / leastRowHeight) + 1;
+  const countFor = text =>
+    Math.floor((screensFor(text) * height - SPACE.gap) / leastRowHeight) + 1;
 
   const drawAhead = ({ nativeEvent: { contentOffset } }) => {
+    const text = shownText.current;
     const needed = Math.ceil(contentOffset.y / height) + 2;
-    if (contentOffset.y > 0 && needed > screens)
+    if (contentOffset.y > 0 && needed > screensFor(text))
       setReach({ text, screens: needed });
   };
 
-  useEffect(() => {
+  const startFromTop = text => {
+    shownText.current = text;
     if (reach === UNSCROLLED || reach.text === text) return;
     scroller.current.scrollTo({ y: 0, animated: false });
     setReach(UNSCROLLED);
-  }, [reach, text]);
+  };
 
   return (
     <ScrollView
@@ -42,14 +68,13 @@ const MatchList = ({ items, renderItem, leastRowHeight, top, style }) => {
       onLayout={({ nativeEvent }) =>
         setHeight(nativeEvent.layout.height || height)
       }
-      contentContainerStyle={style}
+      contentContainerStyle={[styles.rows, style]}
     >
-      {top}
-      {items.slice(0, count).map((item, place) => (
-        <Fragment key={place}>{renderItem(item)}</Fragment>
-      ))}
+      <Matches {...props} countFor={countFor} onShown={startFromTop} />
     </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({ rows: { paddingVertical: SPACE.gap } });
 
 export default MatchList;

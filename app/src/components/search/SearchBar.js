@@ -32,6 +32,10 @@ const SearchBar = ({ label, action, plain }) => {
         label={label}
         hint={isNarrow ? oneWord : label}
         openHint={oneWord}
+        crossLabels={{
+          clear: t('common.clearSearch'),
+          close: t('common.closeSearch'),
+        }}
         plain={plain}
       />
       {action && (

@@ -1,14 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FONTS, MAX_TEXT_SCALE, themedStyles, useColors } from '../../theme';
 import IconButton from '../IconButton';
 import { ScalableInput } from '../scalable';
-import { useSearch } from './SearchScope';
+import { useSearch, useSearchText } from './SearchScope';
 
 /** As in Android's own search field, the cross clears the text, or closes a search that has none. */
-const Cross = memo(({ hasText, setText, color }) => {
-  const { t } = useTranslation();
+const Cross = memo(({ hasText, labels, setText, color }) => {
   const close = () => {
     Keyboard.dismiss();
     setText(null);
@@ -17,15 +15,16 @@ const Cross = memo(({ hasText, setText, color }) => {
     <IconButton
       icon="close-circle"
       color={color}
-      label={t(hasText ? 'common.clearSearch' : 'common.closeSearch')}
+      label={hasText ? labels.clear : labels.close}
       onPress={hasText ? () => setText('') : close}
     />
   );
 });
 
 /** The part of a SearchBar that changes with the text. */
-const SearchInput = ({ label, hint, openHint, plain }) => {
-  const { text, setText, isOpen } = useSearch();
+const SearchInput = ({ label, hint, openHint, crossLabels, plain }) => {
+  const { setText, isOpen } = useSearch();
+  const text = useSearchText();
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -48,6 +47,7 @@ const SearchInput = ({ label, hint, openHint, plain }) => {
       {isOpen && (
         <Cross
           hasText={text !== ''}
+          labels={crossLabels}
           setText={setText}
           color={plain ? 'text' : 'onHeader'}
         />

@@ -10,9 +10,12 @@ import {
 const PAUSE_MS = 350;
 
 const SearchContext = createContext(null);
+const TextContext = createContext('');
 
-/** `{ text, setText, isOpen }` of the SearchScope around. Touching its field opens a search, and null text closes it. */
+/** `{ isOpen, setText }` of the SearchScope around. Touching its field opens a search, and null text closes it. */
 export const useSearch = () => useContext(SearchContext);
+
+export const useSearchText = () => useContext(TextContext);
 
 /**
  * Holds the text of the SearchBar inside it, so that a letter draws again only the parts that read it. `onPause` gets
@@ -20,18 +23,20 @@ export const useSearch = () => useContext(SearchContext);
  */
 const SearchScope = ({ onPause, children }) => {
   const [typed, setText] = useState(null);
-  const search = useMemo(
-    () => ({ text: typed ?? '', setText, isOpen: typed !== null }),
-    [typed],
-  );
+  const [text, isOpen] = [typed ?? '', typed !== null];
+  const search = useMemo(() => ({ isOpen, setText }), [isOpen]);
 
-  const pause = useEffectEvent(() => onPause?.(search.text));
+  const pause = useEffectEvent(() => onPause?.(text));
   useEffect(() => {
     const timer = setTimeout(() => pause(), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
 
-  return <SearchContext value={search}>{children}</SearchContext>;
+  return (
+    <SearchContext value={search}>
+      <TextContext value={text}>{children}</TextContext>
+    </SearchContext>
+  );
 };
 
 export default SearchScope;

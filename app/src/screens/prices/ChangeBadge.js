@@ -1,6 +1,7 @@
 import { directionOf } from '@feria/domain/prices';
+import { memo } from 'react';
 import Badge from '../../components/Badge';
-import { useFormat } from '../../hooks/useFormat';
+import { useSeriesText } from './useSeriesText';
 
 const LOOKS = {
   up: { tone: 'good', icon: 'arrow-up' },
@@ -8,15 +9,16 @@ const LOOKS = {
   flat: { tone: 'plain' },
 };
 
-const ChangeBadge = ({ change, style }) => {
-  const format = useFormat();
-  return (
-    <Badge
-      {...LOOKS[directionOf(change)]}
-      label={change === null ? '—' : format.percent(change)}
-      style={style}
-    />
-  );
-};
+export const DirectionBadge = memo(({ direction, ...props }) => (
+  <Badge {...LOOKS[direction]} {...props} />
+));
+
+const ChangeBadge = ({ series, style }) => (
+  <DirectionBadge
+    direction={directionOf(series.changePct)}
+    label={useSeriesText().change(series)}
+    style={style}
+  />
+);
 
 export default ChangeBadge;

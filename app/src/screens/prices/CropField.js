@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import SearchField from '../../components/form/SearchField';
 import Loaded from '../../components/Loaded';
@@ -10,6 +11,8 @@ const CropField = ({ label, optional, ...binding }) => {
   const { crops, nameOf } = useCrops();
   const searchCrops = useCropSearch(crops);
 
+  // A first letter finds half of the crops, which share a few categories.
+  const categoryName = weakMapMemoize(id => t(`prices.categories.${id}`));
   const search = text => [
     ...(optional && text === ''
       ? [{ value: '', label: t('prices.noCrop') }]
@@ -17,7 +20,7 @@ const CropField = ({ label, optional, ...binding }) => {
     ...searchCrops(text).map(crop => ({
       value: crop.id,
       label: nameOf(crop.id),
-      detail: t(`prices.categories.${crop.category}`),
+      detail: categoryName(crop.category),
     })),
   ];
 

@@ -3,47 +3,55 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import { useFontScale } from '../../components/scalable';
 import MatchList from '../../components/search/MatchList';
-import { useSearch } from '../../components/search/SearchScope';
+import { useSearch, useSearchText } from '../../components/search/SearchScope';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useCropSearch } from '../../hooks/useCrops';
 import { SPACE } from '../../theme';
 import CropLine from './CropLine';
 import OutdatedNotice from './OutdatedNotice';
 
-// A card of three lines in the smallest system text, and the gap under it.
-const LEAST_ROW_HEIGHT = 100;
+// A card's three lines at the usual text size, and its padding, border and gap.
+const LINES_HEIGHT = 60;
+const FRAME_HEIGHT = 50;
 
 const renderCrop = crop => <CropLine as={Card} crop={crop} />;
 
+const NoMatch = ({ onClose }) => {
+  const { t } = useTranslation();
+  const text = useSearchText();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('prices.noMatch', { text: text.trim() })}
+      text={t('prices.noMatchHint')}
+      action={{ label: t('prices.seeAllCrops'), onPress: onClose }}
+    />
+  );
+};
+
 /** The `crops` that the search finds, closest first, under a `notice`. */
 const CropMatches = ({ crops, notice }) => {
-  const { t } = useTranslation();
-  const { text, setText } = useSearch();
-  const found = useCropSearch(crops)(text);
+  const { setText } = useSearch();
   const close = useCallback(() => setText(null), [setText]);
   useAndroidBack(close);
 
-  const top =
+  const renderTop = found =>
     found.length > 0 ? (
       <>
         {notice}
         <OutdatedNotice crops={found} />
       </>
     ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('prices.noMatch', { text: text.trim() })}
-        text={t('prices.noMatchHint')}
-        action={{ label: t('prices.seeAllCrops'), onPress: close }}
-      />
+      <NoMatch onClose={close} />
     );
   return (
     <MatchList
-      items={found}
+      search={useCropSearch(crops)}
+      renderTop={renderTop}
       renderItem={renderCrop}
-      leastRowHeight={LEAST_ROW_HEIGHT}
-      top={top}
+      leastRowHeight={FRAME_HEIGHT + LINES_HEIGHT * useFontScale()}
       style={styles.list}
     />
   );
@@ -53,7 +61,6 @@ const styles = StyleSheet.create({
   list: {
     gap: SPACE.gap,
     paddingHorizontal: SPACE.page,
-    paddingVertical: SPACE.gap,
   },
 });
 

@@ -30,7 +30,7 @@ const LatestPrice = ({ series, unit }) => {
           dollars={series.latestPrice}
           suffix={t(`market.per.${unit}`)}
         />
-        <ChangeBadge change={series.changePct} style={styles.change} />
+        <ChangeBadge series={series} style={styles.change} />
       </Row>
       <Text variant="caption" color="soft">
         {periods}

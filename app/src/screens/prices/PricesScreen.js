@@ -14,15 +14,15 @@ import ProvinceNotice from './ProvinceNotice';
 import ProvinceSheet from './ProvinceSheet';
 import { usePriceList } from './usePriceList';
 
-const Crops = ({ list, notice }) => {
+const Crops = ({ list, onChooseProvince }) => {
   const { isOpen } = useSearch();
   const [category, setCategory] = useState(null);
   return isOpen && list.crops.length > 0 ? (
-    <CropMatches crops={list.crops} notice={notice} />
+    <CropMatches crops={list.crops} notice={<ProvinceNotice list={list} />} />
   ) : (
     <CropSections
       list={list}
-      notice={notice}
+      notice={<ProvinceNotice list={list} onChoose={onChooseProvince} />}
       category={category}
       onCategory={setCategory}
     />
@@ -61,10 +61,7 @@ const PricesScreen = () => {
   return (
     <SearchScope>
       <ScreenFrame header={header} query={list.query}>
-        <Crops
-          list={list}
-          notice={<ProvinceNotice list={list} onChoose={chooseProvince} />}
-        />
+        <Crops list={list} onChooseProvince={chooseProvince} />
       </ScreenFrame>
       {isChoosing && (
         <ProvinceSheet

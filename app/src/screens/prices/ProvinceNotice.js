@@ -8,10 +8,11 @@ const noticeFor = ({ query, province, isBehind, crops }) => {
   return crops.some(crop => isLocal(crop, province)) ? null : 'unpriced';
 };
 
-/** Says so when a `list` of usePriceList does not open on her own province's prices. */
+/** Says so when a `list` of usePriceList does not open on her own province's prices. Only with `onChoose` does it invite her to choose one. */
 const ProvinceNotice = ({ list, onChoose }) => {
   const { t } = useTranslation();
   const notice = noticeFor(list);
+  if (notice === 'unchosen' && !onChoose) return null;
   const choose = { label: t('common.choose'), onPress: onChoose };
   return (
     notice && (

@@ -7,7 +7,7 @@ import { dotted } from '../../i18n/dotted';
 import { ENGLISH_PLACES } from './englishPlaces';
 
 // Every row of a list looks up the same few words, and i18next takes longer over one than React over the row's text.
-const textIn = weakMapMemoize(({ language, number }) => {
+const textIn = weakMapMemoize(({ language, number, percent }) => {
   const t = weakMapMemoize(i18n.getFixedT(language));
   const level = series => t(`prices.levels.${series.level}`);
   const place = series =>
@@ -18,6 +18,8 @@ const textIn = weakMapMemoize(({ language, number }) => {
     where: series => dotted(level(series), place(series)),
     publisher: series => t(`prices.publishers.${series.publisher}`),
     per: unit => t(`market.per.${unit}`),
+    change: ({ changePct }) => (changePct === null ? '—' : percent(changePct)),
+    clockMeaning: t('prices.notices.outdated'),
     outdated: t('prices.outdated'),
     // A quintal is known by its two decimals; other packs are only about that heavy.
     weight: kg =>
