@@ -36,6 +36,8 @@ const CropMatches = ({ crops, notice }) => {
   const { setText } = useSearch();
   const close = useCallback(() => setText(null), [setText]);
   useAndroidBack(close);
+  // Android enlarges a line by less than the font scale, so only smaller text can be counted on.
+  const leastScale = Math.min(useFontScale(), 1);
 
   const renderTop = found =>
     found.length > 0 ? (
@@ -51,7 +53,7 @@ const CropMatches = ({ crops, notice }) => {
       search={useCropSearch(crops)}
       renderTop={renderTop}
       renderItem={renderCrop}
-      leastRowHeight={FRAME_HEIGHT + LINES_HEIGHT * useFontScale()}
+      leastRowHeight={FRAME_HEIGHT + LINES_HEIGHT * leastScale}
       style={styles.list}
     />
   );

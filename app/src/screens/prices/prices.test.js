@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { openApp, press, type } from '../../testing/app';
 import { device } from '../../testing/device';
 import { withServer } from '../../testing/server';
@@ -117,6 +117,27 @@ test('a category keeps only its crops, a search looks through all, and the categ
   await press('Borrar la búsqueda');
   await press('Cerrar la búsqueda');
   expect(screen.getByRole('radio', { name: 'Tubérculos' })).toBeChecked();
+});
+
+test('a row that a search reuses shows the whole of its new crop, and opens that one', async () => {
+  const firstRow = () => screen.getAllByRole('button', { name: /\$\d/ })[0];
+  await openApp({ link: 'precios' });
+  await chooseProvince('Los Ríos');
+
+  await type('Buscar cultivo', 'limon sutil');
+  await see('Mayorista · Babahoyo');
+  expect(firstRow()).toHaveTextContent(
+    /^Limón sutilMayorista · Babahoyo.*\$0,65 \/kg.\+28,8\s%$/,
+  );
+  await type('Buscar cultivo', 'cacao mezclado');
+  expect(firstRow()).toHaveTextContent(
+    /^Cacao mezclado secoProductor · Los Ríos.*\$114,87 \/quintal.−34,3\s%$/,
+  );
+  expect(within(firstRow()).getByRole('img')).toHaveAccessibleName(
+    'Puede estar desactualizado',
+  );
+  await press(/Cacao mezclado seco/);
+  await see('$2.532,37');
 });
 
 test('she watches the price that she is looking at, with an alert, and later stops', async () => {
