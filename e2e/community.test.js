@@ -11,7 +11,7 @@ const NEWS = {
   isNews: true,
 };
 
-const addPhotos = async (page, count) => {
+const choosePhotos = async (page, count) => {
   const buffer = await picture(1200, 800).jpeg().toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Galería');
@@ -20,6 +20,10 @@ const addPhotos = async (page, count) => {
   ).setFiles(
     Array(count).fill({ name: 'finca.jpg', mimeType: 'image/jpeg', buffer }),
   );
+};
+
+const addPhotos = async (page, count) => {
+  await choosePhotos(page, count);
   await see(page, `Fotos (${count} de 4)`);
 };
 
@@ -145,5 +149,29 @@ story(
 
     await press(page, 'Volver');
     await page.getByLabel('1 comentario').waitFor();
+  },
+);
+
+story(
+  'a form shows that it is working while the browser shrinks her photos',
+  async ({ server, open }) => {
+    const page = await open('inicio', { user: await server.signUp('rosa') });
+    await press(page, 'Crear');
+    await press(page, /Una publicación/);
+    await addPhotos(page, 1);
+    await page.evaluate(() => {
+      const decode = window.createImageBitmap;
+      const held = new Promise(resolve => (window.letDecode = resolve));
+      window.createImageBitmap = file => held.then(() => decode(file));
+    });
+
+    await choosePhotos(page, 2);
+    await page.getByRole('progressbar').waitFor();
+    assert.ok(await page.getByLabel('Quitar la foto 1').isDisabled());
+    await inspect(page, 'post-form-shrinking');
+
+    await page.evaluate(() => window.letDecode());
+    await see(page, 'Fotos (3 de 4)');
+    assert.equal(await page.getByRole('progressbar').count(), 0);
   },
 );

@@ -51,7 +51,8 @@ const keepPhoto = async file => {
 };
 
 // One at a time, since a decoded photo takes some 50 MB.
-const keepPhotos = async files => {
+const keepPhotos = async (files, onChosen) => {
+  if (files.length > 0) onChosen();
   const result = { photos: [] };
   for (const file of files) {
     try {
@@ -63,13 +64,17 @@ const keepPhotos = async files => {
   return result;
 };
 
-export const pickPhotos = async limit =>
+/** `onChosen` is called when the shrinking starts, which on a slow phone takes a second for each photo. */
+export const pickPhotos = async (limit, onChosen) =>
   limit < 1
     ? { photos: [] }
-    : keepPhotos((await chooseFiles({ multiple: limit > 1 })).slice(0, limit));
+    : keepPhotos(
+        (await chooseFiles({ multiple: limit > 1 })).slice(0, limit),
+        onChosen,
+      );
 
-export const takePhoto = async () =>
-  keepPhotos(await chooseFiles({ capture: 'environment' }));
+export const takePhoto = async onChosen =>
+  keepPhotos(await chooseFiles({ capture: 'environment' }), onChosen);
 
 export const photoFormData = async uri => {
   const jpeg = await get(uri.slice(uri.indexOf('#') + 1));

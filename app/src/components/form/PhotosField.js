@@ -1,10 +1,12 @@
 import { useFormikContext } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickPhotos, takePhoto } from '../../services/photos';
 import { RADIUS, themedStyles } from '../../theme';
 import Icon from '../Icon';
 import Photo from '../Photo';
+import Spinner from '../Spinner';
 import Text from '../Text';
 import { showToast } from '../ToastHost';
 import Touchable from '../Touchable';
@@ -13,7 +15,11 @@ import { useBoundField } from './useBoundField';
 
 const SOURCES = [
   { key: 'gallery', icon: 'images-outline', pick: pickPhotos },
-  { key: 'camera', icon: 'camera-outline', pick: takePhoto },
+  {
+    key: 'camera',
+    icon: 'camera-outline',
+    pick: (limit, onChosen) => takePhoto(onChosen),
+  },
 ];
 
 /** The form's `photos`: `{ uri }` for one on the phone, with `url` once it is on the server. See usePhotoUploads. */
@@ -22,9 +28,13 @@ const PhotosField = ({ limit, label, hint }) => {
   const styles = useStyles();
   const { isSubmitting } = useFormikContext();
   const { value: photos, onChange, error } = useBoundField({ name: 'photos' });
+  const [isShrinking, setIsShrinking] = useState(false);
 
   const add = async pick => {
-    const picked = await pick(limit - photos.length);
+    const picked = await pick(limit - photos.length, () =>
+      setIsShrinking(true),
+    );
+    setIsShrinking(false);
     if (picked.failure)
       showToast(t(`common.photos.failures.${picked.failure}`), 'bad');
     onChange([...photos, ...picked.photos].slice(0, limit));
@@ -41,7 +51,7 @@ const PhotosField = ({ limit, label, hint }) => {
           <Touchable
             key={index}
             label={t('common.photos.remove', { number: index + 1 })}
-            disabled={isSubmitting}
+            disabled={isSubmitting || isShrinking}
             onPress={() => onChange(photos.filter(other => other !== photo))}
           >
             <Photo
@@ -55,7 +65,13 @@ const PhotosField = ({ limit, label, hint }) => {
             </View>
           </Touchable>
         ))}
-        {photos.length < limit &&
+        {isShrinking && (
+          <View style={[styles.tile, styles.add]}>
+            <Spinner />
+          </View>
+        )}
+        {!isShrinking &&
+          photos.length < limit &&
           SOURCES.map(({ key, icon, pick }) => (
             <Touchable
               key={key}
