@@ -153,11 +153,12 @@ story(
 );
 
 story(
-  'a form shows that it is working while the browser shrinks her photos',
+  'a form is not sent while the browser shrinks her photos',
   async ({ server, open }) => {
     const page = await open('inicio', { user: await server.signUp('rosa') });
     await press(page, 'Crear');
     await press(page, /Una publicación/);
+    await page.getByRole('textbox').fill('Llueve en Quevedo');
     await addPhotos(page, 1);
     await page.evaluate(() => {
       const decode = window.createImageBitmap;
@@ -168,10 +169,14 @@ story(
     await choosePhotos(page, 2);
     await page.getByRole('progressbar').waitFor();
     assert.ok(await page.getByLabel('Quitar la foto 1').isDisabled());
+    await press(page, 'Preparando las fotos…');
     await inspect(page, 'post-form-shrinking');
 
     await page.evaluate(() => window.letDecode());
     await see(page, 'Fotos (3 de 4)');
     assert.equal(await page.getByRole('progressbar').count(), 0);
+    await press(page, 'Publicar');
+    await page.waitForURL(/publicacion\/1/);
+    assert.equal((await server.guest.get('/posts/1')).body.photos.length, 3);
   },
 );

@@ -22,6 +22,8 @@ export const useForm = ({ initialValues, validate, onSubmit, draftKey }) => {
     () => draftKey && selectDraft(store.getState(), draftKey),
   );
   const [isRestored, setIsRestored] = useState(Boolean(draft));
+  // A form sent while PhotosField shrinks photos would go without them.
+  const [isShrinking, setIsShrinking] = useState(false);
   const requestKey = useRef(draft?.requestKey ?? nanoid());
 
   const form = useFormik({
@@ -63,5 +65,12 @@ export const useForm = ({ initialValues, validate, onSubmit, draftKey }) => {
     forgetDraft();
   };
 
-  return { ...form, hasDraft: Boolean(draftKey), isRestored, discardDraft };
+  return {
+    ...form,
+    hasDraft: Boolean(draftKey),
+    isRestored,
+    discardDraft,
+    isShrinking,
+    setIsShrinking,
+  };
 };

@@ -1,5 +1,4 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickPhotos, takePhoto } from '../../services/photos';
@@ -26,9 +25,8 @@ const SOURCES = [
 const PhotosField = ({ limit, label, hint }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isSubmitting } = useFormikContext();
+  const { isSubmitting, isShrinking, setIsShrinking } = useFormikContext();
   const { value: photos, onChange, error } = useBoundField({ name: 'photos' });
-  const [isShrinking, setIsShrinking] = useState(false);
 
   const add = async pick => {
     const picked = await pick(limit - photos.length, () =>

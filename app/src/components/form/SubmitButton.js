@@ -6,7 +6,7 @@ import Banner from '../Banner';
 import Button from '../Button';
 
 /** Sends the form, and says above itself why it could not. */
-const SubmitButton = props => {
+const SubmitButton = ({ label, ...props }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
@@ -29,8 +29,9 @@ const SubmitButton = props => {
         <Banner tone="bad" icon="alert-circle-outline" text={failure} />
       )}
       <Button
+        label={form.isShrinking ? t('common.photos.preparing') : label}
         disabled={!isOnline}
-        busy={form.isSubmitting}
+        busy={form.isSubmitting || form.isShrinking}
         onPress={form.submitForm}
         {...props}
       />

@@ -62,6 +62,7 @@ export default {
     camera: 'Camera',
     numbered: 'Photo {{number}} of {{count}}',
     remove: 'Remove photo {{number}}',
+    preparing: 'Preparing the photos…',
     sending: 'Sending photo {{number}} of {{count}}: {{percent}}%',
     failures: {
       denied:

@@ -63,6 +63,7 @@ export default {
     camera: 'Cámara',
     numbered: 'Foto {{number}} de {{count}}',
     remove: 'Quitar la foto {{number}}',
+    preparing: 'Preparando las fotos…',
     sending: 'Enviando la foto {{number}} de {{count}}: {{percent}} %',
     failures: {
       denied: 'Feria no tiene permiso. Actívalo en los ajustes del teléfono.',
